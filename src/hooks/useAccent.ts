@@ -1,0 +1,12 @@
+import { colors } from '@/theme/tokens';
+import { useAppState } from './useAppState';
+
+/** The colour of the current phase. */
+export function usePhaseAccent(): string {
+  return colors[useAppState((state) => state.summary.phase)];
+}
+
+/** The colour of the timer: the running colour during a contraction, else the phase's. */
+export function useTimerAccent(): string {
+  return colors[useAppState(({ summary }) => (summary.running ? 'running' : summary.phase))];
+}

@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow(): number;
+}
+
+export const systemClock: Clock = { getNow: () => Date.now() };

@@ -1,0 +1,6 @@
+// SEAM
+export type HospitalSearch = object;
+
+export function createHospitalSearch(_urlTemplate: string | undefined): HospitalSearch {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SEAM
+export type LocationSource = object;
+
+export const systemLocationSource: LocationSource = {};

@@ -1,0 +1,4 @@
+// SEAM
+export type Network = object;
+
+export const systemNetwork: Network = {};

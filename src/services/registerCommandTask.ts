@@ -1,0 +1,4 @@
+import type { Services } from './services';
+
+// SEAM
+export function registerCommandTask(_services: Services): void {}

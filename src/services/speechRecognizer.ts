@@ -1,0 +1,6 @@
+// SEAM
+export type SpeechRecognizer = object;
+
+export function createSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SEAM
+export type BreathingState = object;
+
+export const INITIAL_BREATHING_STATE: BreathingState = {};

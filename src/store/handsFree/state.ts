@@ -1,0 +1,4 @@
+// SEAM
+export type HandsFreeState = object;
+
+export const INITIAL_HANDS_FREE_STATE: HandsFreeState = {};

@@ -1,0 +1,4 @@
+// SEAM
+export type RemindersState = object;
+
+export const INITIAL_REMINDERS_STATE: RemindersState = {};

@@ -1,0 +1,4 @@
+// SEAM
+export type TravelState = object;
+
+export const INITIAL_TRAVEL_STATE: TravelState = {};
