@@ -30,6 +30,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
+    // The dev panel exists to mutate the stand-ins that it receives.
+    files: ['dev/panel/**'],
+    rules: { 'react-hooks/immutability': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },

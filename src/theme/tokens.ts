@@ -14,6 +14,7 @@ export const colors = {
   active: '#BFA1F2',
   transition: '#F2A6B8',
   running: '#F6B98A',
+  switchOn: '#5F8FD6',
   moon: '#F9DFC0',
   green: '#6EC994',
   amber: '#F2C86F',

@@ -1,0 +1,11 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar } from '@/components/layout/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { TabScreen } from '@/components/layout/TabScreen';
+
+// SEAM
+export default function Route() {
+  return <TabScreen title="bag">{null}</TabScreen>;
+}

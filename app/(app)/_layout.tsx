@@ -1,0 +1,27 @@
+import { router, Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { KeepAwake } from '@/components/ui/KeepAwake';
+import { useAppState } from '@/hooks/useAppState';
+import { useRuntime } from '@/hooks/useRuntime';
+import { stackOptions } from '@/theme/navigation';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  const { notifier } = useRuntime().services;
+  const isLabourUnderway = useAppState(
+    ({ summary }) => summary.labour !== null && !summary.isDormant,
+  );
+  useEffect(() => notifier.addPressListener(showHome), [notifier]);
+  return (
+    <>
+      {isLabourUnderway && <KeepAwake />}
+      <Stack screenOptions={stackOptions} />
+    </>
+  );
+}
+
+function showHome() {
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
+}

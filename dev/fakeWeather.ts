@@ -1,0 +1,4 @@
+// SEAM
+export function createFakeWeatherSource(_clock: { getNow(): number }) {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { PanelProps } from './PanelSection';
+
+// SEAM
+export function CommandSection(_props: PanelProps) {
+  return null;
+}

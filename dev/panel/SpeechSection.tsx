@@ -1,0 +1,6 @@
+import type { PanelProps } from './PanelSection';
+
+// SEAM
+export function SpeechSection(_props: PanelProps) {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { Scenario } from './scenario';
+
+// SEAM
+export const BAG_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,4 @@
+import type { Scenario } from './scenario';
+
+// SEAM
+export const TRAVEL_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,4 @@
+import type { ScreenState } from './screenState';
+
+// SEAM
+export const HISTORY_STATES: ScreenState[] = [];

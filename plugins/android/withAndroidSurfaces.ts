@@ -1,0 +1,4 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+// SEAM
+export const withAndroidSurfaces: ConfigPlugin = (config) => config;

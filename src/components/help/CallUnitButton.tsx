@@ -1,0 +1,4 @@
+// SEAM
+export function CallUnitButton(_props: { accent: string }) {
+  return null;
+}

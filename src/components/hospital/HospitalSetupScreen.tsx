@@ -1,0 +1,4 @@
+// SEAM
+export function HospitalSetupScreen(_props: { isOnboarding: boolean; onDone(): void }) {
+  return null;
+}

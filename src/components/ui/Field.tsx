@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+/** A form control with its label above and its hint or error below. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <Text variant="overline" style={styles.text}>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text variant="label" role="alert" color={colors.amber} style={styles.text}>
+          {error}
+        </Text>
+      ) : (
+        hint && (
+          <Text variant="caption" style={styles.text}>
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    minHeight: sizes.button,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.early },
+  invalid: { borderColor: colors.amber },
+});
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  text: { paddingHorizontal: 4 },
+});
