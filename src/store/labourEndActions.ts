@@ -1,0 +1,17 @@
+import { cancelLabour, resumeLabour } from '@/domain/labourEnd';
+import type { Runtime } from './runtime';
+import { selectTranslator } from './selectors';
+import { showUndoToast } from './toastActions';
+import { updateData } from './updateData';
+
+/** "They stopped": ends the active labour without a birth, and offers to undo that. */
+export function cancelActiveLabour(runtime: Runtime): void {
+  const state = runtime.store.getState();
+  const { labour } = state.summary;
+  if (!labour) return;
+  const now = runtime.services.clock.getNow();
+  updateData(runtime, (data) => cancelLabour(data, now), { ratingContractionId: null });
+  showUndoToast(runtime, selectTranslator(state)('labourEnd.cancelled'), (data) =>
+    resumeLabour(data, labour.id),
+  );
+}
