@@ -1,4 +1,6 @@
+import type { ReactNode } from 'react';
+
 // SEAM
-export function BreatheAlongCue() {
-  return null;
+export function BreatheAlongCue({ children }: { children: ReactNode }) {
+  return children;
 }
