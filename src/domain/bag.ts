@@ -39,3 +39,13 @@ export function createBuiltInBagItems(): BagItem[] {
     })),
   );
 }
+
+export interface BagProgress {
+  packedCount: number;
+  totalCount: number;
+}
+
+export function getBagProgress(bagItems: readonly BagItem[]): BagProgress {
+  const packedCount = bagItems.filter(({ checked }) => checked).length;
+  return { packedCount, totalCount: bagItems.length };
+}
