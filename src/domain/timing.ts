@@ -42,6 +42,21 @@ export function closeOverdueContraction(data: AppData, now: number): AppData {
 }
 
 /**
+ * Undoes `closeOverdueContraction` for a queued command that was issued while the last contraction
+ * still ran; returns `data` itself otherwise.
+ */
+export function reopenOverdueContraction(data: AppData, issuedAt: number): AppData {
+  const labour = getActiveLabour(data);
+  const last = data.contractions.findLast(({ labourId }) => labourId === labour?.id);
+  if (!last?.isDurationUnreliable || last.endAt !== last.startAt + MAX_DURATION_MS) return data;
+  if (issuedAt < last.startAt || issuedAt > last.endAt || data.contractions.some(isRunning)) {
+    return data;
+  }
+  const running = { ...last, endAt: null, durationSec: 0, isDurationUnreliable: false };
+  return { ...data, contractions: upsertById(data.contractions, running) };
+}
+
+/**
  * A phone command is never late: when it precedes a recorded contraction, the clock was set back,
  * and the timer must still run. A late voice or watch start is closed provisionally and flagged,
  * until its stop arrives.

@@ -1,0 +1,30 @@
+import type { QueuedCommand } from '@/background/contract';
+import { applyQueuedCommands } from '@/domain/queuedCommands';
+import { MINUTE_MS } from '@/domain/time';
+import type { CommandOutcome } from '@/domain/timing';
+import { sendAlerts } from '../notificationActions';
+import type { Runtime } from '../runtime';
+import { updateData } from '../updateData';
+
+/** The intensity card opens only for a contraction that ended this recently. */
+const RATING_WINDOW_MS = 2 * MINUTE_MS;
+
+/** Applies the pending `commands` to the store, which must hold the loaded data. */
+export function drainCommands(runtime: Runtime, commands: readonly QueuedCommand[]): void {
+  const { store, services } = runtime;
+  const { data, outcomes, alertTypes } = applyQueuedCommands(store.getState().data, commands);
+  if (outcomes.size === 0) return;
+  const lastChange = [...outcomes.values()].findLast((outcome) => 'contraction' in outcome);
+  updateData(
+    runtime,
+    () => data,
+    lastChange && { ratingContractionId: getRatableId(lastChange, services.clock.getNow()) },
+  );
+  sendAlerts(runtime, alertTypes);
+}
+
+function getRatableId(outcome: CommandOutcome, now: number): string | null {
+  if (outcome.type !== 'stopped') return null;
+  const { id, endAt, isDurationUnreliable } = outcome.contraction;
+  return !isDurationUnreliable && now - endAt <= RATING_WINDOW_MS ? id : null;
+}
