@@ -1,6 +1,5 @@
-import { TabScreen } from '@/components/layout/TabScreen';
+import { HistoryScreen } from '@/components/history/HistoryScreen';
 
-// SEAM
-export default function Route() {
-  return <TabScreen title="history">{null}</TabScreen>;
+export default function HistoryRoute() {
+  return <HistoryScreen />;
 }

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ContractionChart } from '@/components/chart/ContractionChart';
+import { Banners } from '@/components/layout/Banners';
+import { PhaseChip } from '@/components/timer/PhaseChip';
+import { QuickAction } from '@/components/ui/QuickAction';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Contraction } from '@/domain/model';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { spacing } from '@/theme/tokens';
+
+interface HistoryHeaderProps {
+  contractions: Contraction[];
+  todayStartAt: number;
+}
+
+export const HistoryHeader = memo(function HistoryHeader({
+  contractions,
+  todayStartAt,
+}: HistoryHeaderProps) {
+  const { t } = useLocalizer();
+  const hasContractions = contractions.length > 0;
+  return (
+    <View style={styles.header}>
+      <Banners />
+      <View style={styles.toolbar}>
+        <PhaseChip />
+        <View style={styles.actions}>
+          <QuickAction
+            icon="albums-outline"
+            label={t('pastBirths.title')}
+            onPress={() => router.push('/past-births')}
+          />
+          {hasContractions && (
+            <IconButton
+              icon="add"
+              label={t('history.addMissed')}
+              onPress={() => router.push('/contraction/new')}
+            />
+          )}
+        </View>
+      </View>
+      {hasContractions && (
+        <ContractionChart
+          contractions={contractions}
+          initialRange="recent"
+          todayStartAt={todayStartAt}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+});
