@@ -17,13 +17,6 @@ export interface ContractionFormValues {
   intensity: number | null;
 }
 
-export interface ParsedContractionForm {
-  startAt: number;
-  startSeconds: number;
-  durationSec: number;
-  intensity: number | null;
-}
-
 /** Reads `65`, `65 s` or `1:05`; null for other text and for a negative or fractional number. */
 export function parseSeconds(text: string): number | null {
   const [, minutes, seconds] = STOPWATCH_PATTERN.exec(text.trim()) ?? [];
@@ -41,10 +34,13 @@ export function createContractionFormSchema(t: Translate): Joi.ObjectSchema {
   });
 }
 
+/** Converts the text to plain digits. */
 function createSecondsSchema(message: string, max: number): Joi.Schema {
   return Joi.any().custom((text: string, helpers) => {
     const seconds = parseSeconds(text);
-    return seconds !== null && seconds <= max ? seconds : helpers.message({ custom: message });
+    return seconds !== null && seconds <= max
+      ? String(seconds)
+      : helpers.message({ custom: message });
   });
 }
 
@@ -59,15 +55,14 @@ export function getFormValues(
 /** A start or a duration that the user left alone keeps the milliseconds of `stored`. */
 export function createEntry(
   id: string,
-  form: ParsedContractionForm,
+  form: ContractionFormValues,
   stored: CompletedContraction | null,
 ): ContractionEntry {
-  const shiftSec = form.startSeconds - new Date(form.startAt).getSeconds();
+  const durationSec = Number(form.durationSec);
+  const shiftSec = Number(form.startSeconds) - new Date(form.startAt).getSeconds();
   const startAt = form.startAt + shiftSec * SECOND_MS;
   const durationMs =
-    stored?.durationSec === form.durationSec
-      ? stored.endAt - stored.startAt
-      : form.durationSec * SECOND_MS;
+    stored?.durationSec === durationSec ? stored.endAt - stored.startAt : durationSec * SECOND_MS;
   return { id, startAt, endAt: startAt + durationMs, intensity: form.intensity };
 }
 

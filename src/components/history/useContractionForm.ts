@@ -16,7 +16,6 @@ import {
   getErrorField,
   getFormValues,
   type ContractionFormValues,
-  type ParsedContractionForm,
 } from './contractionFormSchema';
 
 /** The form for `stored`, or for a missed contraction when that is null. */
@@ -30,11 +29,7 @@ export function useContractionForm(stored: CompletedContraction | null) {
     const suggestion = suggestMissedContraction(store.getState().summary, now);
     return stored ?? { ...suggestion, id: createId(now), intensity: null };
   });
-  const { control, handleSubmit, reset, setError } = useForm<
-    ContractionFormValues,
-    unknown,
-    ParsedContractionForm
-  >({
+  const { control, handleSubmit, reset, setError } = useForm<ContractionFormValues>({
     defaultValues: getFormValues(initial),
     resolver: joiResolver(createContractionFormSchema(t)),
   });
