@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { WelcomeScreen as default } from '@/components/onboarding/WelcomeScreen';

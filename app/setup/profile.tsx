@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { ProfileStepScreen as default } from '@/components/onboarding/ProfileStepScreen';

@@ -9,9 +9,11 @@ const REMAINING_HOURS_BY_PHASE = {
   laterBaby: { early: 5, active: 3, transition: 0.75 },
 } as const;
 const PAST_BIRTH_FACTOR_RANGE = { min: 0.5, max: 1.5 } as const;
-const ETA_RANGE_FACTOR = { earliest: 0.6, latest: 1.4 } as const;
 
-export const CONFIDENCE_POINTS = {
+/** The range runs from 0.6 to 1.4 times the remaining time. */
+export const ETA_MARGIN_RATIO = 0.4;
+
+const CONFIDENCE_POINTS = {
   base: 20,
   perContraction: 5,
   maxForContractions: 40,
@@ -69,8 +71,8 @@ export function getForecast(
   return {
     labourId: pattern.latest.labourId,
     computedAt,
-    etaEarliest: computedAt + Math.round(remainingMs * ETA_RANGE_FACTOR.earliest),
-    etaLatest: computedAt + Math.round(remainingMs * ETA_RANGE_FACTOR.latest),
+    etaEarliest: computedAt + Math.round(remainingMs * (1 - ETA_MARGIN_RATIO)),
+    etaLatest: computedAt + Math.round(remainingMs * (1 + ETA_MARGIN_RATIO)),
     confidence: clamp(getSum(Object.values(confidenceTerms)), 0, CONFIDENCE_POINTS.max),
     confidenceTerms,
     typicalHours,

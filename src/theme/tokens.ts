@@ -15,6 +15,7 @@ export const colors = {
   transition: '#F2A6B8',
   running: '#F6B98A',
   switchOn: '#5F8FD6',
+  brown: '#C49A6C',
   moon: '#F9DFC0',
   green: '#6EC994',
   amber: '#F2C86F',

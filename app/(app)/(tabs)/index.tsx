@@ -1,11 +1,1 @@
-import { Screen } from '@/components/layout/Screen';
-import { MainButton } from '@/components/timer/MainButton';
-import { PhaseChip } from '@/components/timer/PhaseChip';
-
-export default function Route() {
-  return (
-    <Screen hasTabBar header={<PhaseChip />} footer={<MainButton />}>
-      {null}
-    </Screen>
-  );
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

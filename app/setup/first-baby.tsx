@@ -1,0 +1,1 @@
+export { FirstBabyScreen as default } from '@/components/onboarding/FirstBabyScreen';

@@ -1,0 +1,1 @@
+export { HospitalStepScreen as default } from '@/components/onboarding/HospitalStepScreen';

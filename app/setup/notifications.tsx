@@ -1,0 +1,1 @@
+export { NotificationStepScreen as default } from '@/components/onboarding/NotificationStepScreen';

@@ -1,0 +1,84 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import Joi from 'joi';
+import { useForm } from 'react-hook-form';
+import { getProfileAnswers, type ProfileAnswers } from '@/domain/profile';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Localizer } from '@/i18n/localizer';
+import { formatDecimal } from '@/presenters/formatNumber';
+import { saveProfile } from '@/store/profileActions';
+import { createHoursSchema } from './createHoursSchema';
+
+const DUE_DATE_MONTH_OFFSETS = { min: -2, max: 10 };
+
+export interface ProfileFormValues {
+  firstBaby: boolean;
+  previousBirths: number;
+  previousLabourHours: string;
+  hasDueDate: boolean;
+  dueAt: number;
+}
+
+/** Hidden fields are neither validated nor kept. */
+export type ValidProfileValues = Omit<ProfileFormValues, 'previousLabourHours'> & {
+  previousLabourHours?: number;
+};
+
+function createProfileSchema(localizer: Localizer, now: number) {
+  const { t } = localizer;
+  return Joi.object({
+    firstBaby: Joi.boolean(),
+    previousBirths: Joi.number(),
+    previousLabourHours: Joi.when('firstBaby', {
+      is: true,
+      then: Joi.any().strip(),
+      otherwise: createHoursSchema(localizer).empty(''),
+    }),
+    hasDueDate: Joi.boolean(),
+    dueAt: Joi.when('hasDueDate', {
+      is: true,
+      then: Joi.number()
+        .min(addMonths(now, DUE_DATE_MONTH_OFFSETS.min).getTime())
+        .message(t('profile.errors.dueDatePast'))
+        .max(addMonths(now, DUE_DATE_MONTH_OFFSETS.max).getTime())
+        .message(t('profile.errors.dueDateFuture')),
+    }),
+  });
+}
+
+function getFormValues(
+  localizer: Localizer,
+  answers: ProfileAnswers,
+  now: number,
+): ProfileFormValues {
+  const { firstBaby, previousBirths, previousLabourHours: hours, dueDate } = answers;
+  return {
+    firstBaby,
+    previousBirths: Math.max(1, previousBirths),
+    previousLabourHours: hours === null ? '' : formatDecimal(localizer, hours, 2),
+    hasDueDate: dueDate !== null,
+    dueAt: dueDate === null ? now : parseISO(dueDate).getTime(),
+  };
+}
+
+/** The profile questions, shared by onboarding and Settings. */
+export function useProfileForm(onSaved: () => void) {
+  const runtime = useRuntime();
+  const localizer = useLocalizer();
+  const { data, now } = runtime.store.getState();
+  const { control, handleSubmit } = useForm<ProfileFormValues, unknown, ValidProfileValues>({
+    defaultValues: getFormValues(localizer, getProfileAnswers(data), now),
+    resolver: joiResolver(createProfileSchema(localizer, now)),
+  });
+  const save = handleSubmit(
+    ({ firstBaby, previousBirths, previousLabourHours = null, hasDueDate, dueAt }) => {
+      const dueDate = hasDueDate ? lightFormat(dueAt, 'yyyy-MM-dd') : null;
+      saveProfile(runtime, { firstBaby, previousBirths, previousLabourHours, dueDate });
+      onSaved();
+    },
+  );
+  return { control, save };
+}
