@@ -9,10 +9,10 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { MAX_PREVIOUS_BIRTHS } from '@/domain/profile';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { ProfileFormValues, ValidProfileValues } from './useProfileForm';
+import type { ProfileFormValues } from './useProfileForm';
 
 interface ProfileFieldsProps {
-  control: Control<ProfileFormValues, unknown, ValidProfileValues>;
+  control: Control<ProfileFormValues>;
 }
 
 export function ProfileFields({ control }: ProfileFieldsProps) {

@@ -4,6 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
+import { parseDecimal } from '@/domain/parseDecimal';
 import { getProfileAnswers, type ProfileAnswers } from '@/domain/profile';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -22,20 +23,14 @@ export interface ProfileFormValues {
   dueAt: number;
 }
 
-/** Hidden fields are neither validated nor kept. */
-export type ValidProfileValues = Omit<ProfileFormValues, 'previousLabourHours'> & {
-  previousLabourHours?: number;
-};
-
 function createProfileSchema(localizer: Localizer, now: number) {
   const { t } = localizer;
   return Joi.object({
     firstBaby: Joi.boolean(),
     previousBirths: Joi.number(),
     previousLabourHours: Joi.when('firstBaby', {
-      is: true,
-      then: Joi.any().strip(),
-      otherwise: createHoursSchema(localizer).empty(''),
+      is: false,
+      then: createHoursSchema(localizer).allow(''),
     }),
     hasDueDate: Joi.boolean(),
     dueAt: Joi.when('hasDueDate', {
@@ -69,16 +64,18 @@ export function useProfileForm(onSaved: () => void) {
   const runtime = useRuntime();
   const localizer = useLocalizer();
   const { data, now } = runtime.store.getState();
-  const { control, handleSubmit } = useForm<ProfileFormValues, unknown, ValidProfileValues>({
+  const { control, handleSubmit } = useForm<ProfileFormValues>({
     defaultValues: getFormValues(localizer, getProfileAnswers(data), now),
     resolver: joiResolver(createProfileSchema(localizer, now)),
   });
-  const save = handleSubmit(
-    ({ firstBaby, previousBirths, previousLabourHours = null, hasDueDate, dueAt }) => {
-      const dueDate = hasDueDate ? lightFormat(dueAt, 'yyyy-MM-dd') : null;
-      saveProfile(runtime, { firstBaby, previousBirths, previousLabourHours, dueDate });
-      onSaved();
-    },
-  );
+  const save = handleSubmit((values) => {
+    saveProfile(runtime, {
+      firstBaby: values.firstBaby,
+      previousBirths: values.previousBirths,
+      previousLabourHours: parseDecimal(values.previousLabourHours),
+      dueDate: values.hasDueDate ? lightFormat(values.dueAt, 'yyyy-MM-dd') : null,
+    });
+    onSaved();
+  });
   return { control, save };
 }
