@@ -1,4 +1,77 @@
-import type { ScreenState } from './screenState';
+import type { Page } from '@playwright/test';
+import { swipeLeft } from '../swipeLeft';
+import { pressButton, type ScreenState } from './screenState';
 
-// SEAM
-export const HISTORY_STATES: ScreenState[] = [];
+const path = '/history';
+
+function getNewestRow(page: Page) {
+  return page.getByTestId('contraction-row').first();
+}
+
+export const HISTORY_STATES: ScreenState[] = [
+  { name: 'history-empty', scenario: 'empty', path },
+  { name: 'history-one', scenario: 'one-contraction', path },
+  { name: 'history-active', scenario: 'active', path },
+  { name: 'history-running', scenario: 'running', path },
+  { name: 'history-flagged', scenario: 'auto-stopped', path },
+  {
+    name: 'history-500',
+    scenario: '500-contractions',
+    path,
+    prepare: (page, t) => page.getByRole('radio', { name: t('history.chart.all') }).click(),
+  },
+  {
+    name: 'history-long-gap',
+    scenario: 'after-false-alarm',
+    path,
+    prepare: (page, t) => page.getByRole('radio', { name: t('history.chart.all') }).click(),
+  },
+  {
+    name: 'history-earlier-day',
+    scenario: 'after-false-alarm',
+    path,
+    async prepare(page) {
+      await page.getByTestId('contraction-row').nth(7).hover();
+      await page.mouse.wheel(0, 700);
+    },
+  },
+  {
+    name: 'history-swiped',
+    scenario: 'active',
+    path,
+    prepare: (page) => swipeLeft(page, getNewestRow(page)),
+  },
+  {
+    name: 'history-deleted',
+    scenario: 'active',
+    path,
+    async prepare(page, t) {
+      await getNewestRow(page).click();
+      await pressButton(page, t('history.editor.delete'));
+    },
+  },
+  { name: 'editor', scenario: 'active', path, prepare: (page) => getNewestRow(page).click() },
+  {
+    name: 'editor-flagged',
+    scenario: 'auto-stopped',
+    path,
+    prepare: (page) => getNewestRow(page).click(),
+  },
+  {
+    name: 'editor-running',
+    scenario: 'running',
+    path,
+    prepare: (page) => getNewestRow(page).click(),
+  },
+  { name: 'editor-missed', scenario: 'active', path: '/contraction/new' },
+  {
+    name: 'editor-refused',
+    scenario: 'active',
+    path: '/contraction/new',
+    async prepare(page, t) {
+      await page.getByLabel(t('history.editor.duration')).fill('200');
+      await pressButton(page, t('common.save'));
+    },
+  },
+  { name: 'editor-unknown', scenario: 'active', path: '/contraction/unknown' },
+];

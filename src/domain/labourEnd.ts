@@ -1,8 +1,9 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { AppData } from './appData';
 import { closeContraction, getLatestEndAt, isRunning } from './contractions';
 import { getActiveLabour, getLabourContractions, putLabour } from './labours';
 import type { Labour } from './model';
-import { MAX_PREVIOUS_BIRTHS, updateProfile } from './profile';
+import { MAX_PREVIOUS_BIRTHS, PREVIOUS_LABOUR_HOURS_RANGE, updateProfile } from './profile';
 import { upsertById } from './records';
 import { clamp } from './statistics';
 import { HOUR_MS } from './time';
@@ -12,11 +13,19 @@ export interface BirthTimes {
   birthAt: number;
 }
 
-export type BirthTimesError = 'birthBeforeStart' | 'birthInFuture';
+export type BirthTimesError = 'birthBeforeStart' | 'birthInFuture' | 'tooLong';
 
 export function validateBirthTimes(times: BirthTimes, now: number): BirthTimesError | null {
   if (times.birthAt > now) return 'birthInFuture';
-  return times.birthAt <= times.startAt ? 'birthBeforeStart' : null;
+  if (times.birthAt <= times.startAt) return 'birthBeforeStart';
+  return getLabourHours(times) > PREVIOUS_LABOUR_HOURS_RANGE.max ? 'tooLong' : null;
+}
+
+/** From the episode's start until `now`, in whole minutes, since the form shows no seconds. */
+export function getDefaultBirthTimes(episodeStartAt: number, now: number): BirthTimes {
+  const startAt = startOfMinute(episodeStartAt).getTime();
+  const birthAt = startOfMinute(now).getTime();
+  return { startAt, birthAt: birthAt > startAt ? birthAt : now };
 }
 
 export function getLabourHours({ startAt, birthAt }: BirthTimes): number {

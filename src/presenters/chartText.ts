@@ -4,10 +4,10 @@ import { getReliableDurations, isCompleted } from '@/domain/contractions';
 import type { Contraction } from '@/domain/model';
 import { getMean } from '@/domain/statistics';
 import { MINUTE_MS } from '@/domain/time';
-import { LANGUAGE_TAGS } from '@/i18n/languages';
 import type { Localizer } from '@/i18n/localizer';
 import { getChartIntervals, type TimeScale } from './chartGeometry';
 import { formatSpokenDuration } from './formatDuration';
+import { formatShortDate } from './formatShortDate';
 import { formatClockTime, formatDayAndTime } from './formatTime';
 
 const DAY_MIN = 24 * 60;
@@ -71,9 +71,4 @@ export function describeChart(localizer: Localizer, contractions: Contraction[],
   ]
     .flat()
     .join(' ');
-}
-
-function formatShortDate({ language }: Localizer, at: number): string {
-  const options = { day: 'numeric', month: 'short' } as const;
-  return new Date(at).toLocaleDateString(LANGUAGE_TAGS[language], options);
 }

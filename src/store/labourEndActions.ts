@@ -1,4 +1,4 @@
-import { cancelLabour, resumeLabour } from '@/domain/labourEnd';
+import { cancelLabour, completeLabour, resumeLabour, type BirthTimes } from '@/domain/labourEnd';
 import type { Runtime } from './runtime';
 import { selectTranslator } from './selectors';
 import { showUndoToast } from './toastActions';
@@ -14,4 +14,18 @@ export function cancelActiveLabour(runtime: Runtime): void {
   showUndoToast(runtime, selectTranslator(state)('labourEnd.cancelled'), (data) =>
     resumeLabour(data, labour.id),
   );
+}
+
+/** "Baby born": archives the active labour with `times`, which `validateBirthTimes` has accepted. */
+export function completeActiveLabour(runtime: Runtime, times: BirthTimes): void {
+  const now = runtime.services.clock.getNow();
+  updateData(runtime, (data) => completeLabour(data, times, now), {
+    ratingContractionId: null,
+    toast: null,
+  });
+  runtime.services.haptics.play('success');
+}
+
+export function resumeCancelledLabour(runtime: Runtime, labourId: string): void {
+  updateData(runtime, (data) => resumeLabour(data, labourId), { toast: null });
 }

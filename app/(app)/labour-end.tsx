@@ -1,0 +1,5 @@
+import { LabourEndScreen } from '@/components/labourEnd/LabourEndScreen';
+
+export default function LabourEndRoute() {
+  return <LabourEndScreen />;
+}

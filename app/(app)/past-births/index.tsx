@@ -1,0 +1,5 @@
+import { PastBirthsScreen } from '@/components/pastBirths/PastBirthsScreen';
+
+export default function PastBirthsRoute() {
+  return <PastBirthsScreen />;
+}
