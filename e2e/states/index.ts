@@ -2,6 +2,7 @@ import { BAG_STATES } from './bagStates';
 import { BIRTH_STATES } from './birthStates';
 import { COACH_STATES } from './coachStates';
 import { CORE_STATES } from './coreStates';
+import { HELP_STATES } from './helpStates';
 import { HISTORY_STATES } from './historyStates';
 import { TRAVEL_STATES } from './travelStates';
 import { VOICE_STATES } from './voiceStates';
@@ -12,6 +13,7 @@ export const SCREEN_STATES = [
   ...TRAVEL_STATES,
   ...VOICE_STATES,
   ...COACH_STATES,
+  ...HELP_STATES,
   ...BAG_STATES,
   ...BIRTH_STATES,
 ];

@@ -1,6 +1,1 @@
-import { TabScreen } from '@/components/layout/TabScreen';
-
-// SEAM
-export default function Route() {
-  return <TabScreen title="bag">{null}</TabScreen>;
-}
+export { BagScreen as default } from '@/components/bag/BagScreen';

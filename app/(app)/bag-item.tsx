@@ -1,0 +1,1 @@
+export { BagItemScreen as default } from '@/components/bag/BagItemScreen';

@@ -1,0 +1,1 @@
+export { EmergencyBirthScreen as default } from '@/components/help/EmergencyBirthScreen';

@@ -1,0 +1,1 @@
+export { MidwifeScreen as default } from '@/components/help/MidwifeScreen';

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Banners } from '@/components/layout/Banners';
+import { screenStyles } from '@/components/layout/Screen';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { Button } from '@/components/ui/Button';
+import { BAG_GROUPS, getBagProgress, getGroupItems, isAtCustomItemLimit } from '@/domain/bag';
+import { useAppState } from '@/hooks/useAppState';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import { uncheckAllBagItems } from '@/store/bagActions';
+import { colors, spacing } from '@/theme/tokens';
+import { BagGroupHeader } from './BagGroupHeader';
+import { BagItemRow } from './BagItemRow';
+import { BagLimitNotice } from './BagLimitNotice';
+import { BagProgressCard } from './BagProgressCard';
+
+/** Fills the tallest phone; `SectionList` counts each section's header and footer too. */
+const INITIAL_ROW_COUNT = 18;
+
+export function BagScreen() {
+  const runtime = useRuntime();
+  const { t } = useLocalizer();
+  const bagItems = useAppState((state) => state.data.bagItems);
+  const [editingId, setEditingId] = useState<string | null>(null);
+  const progress = getBagProgress(bagItems);
+  const isAllPacked = progress.packedCount === progress.totalCount;
+  const isAtLimit = isAtCustomItemLimit(bagItems);
+  const sections = BAG_GROUPS.map((key) => ({ key, data: getGroupItems(bagItems, key) }));
+  return (
+    <TabScreen
+      title={t('common.tabs.bag')}
+      accent={isAllPacked ? colors.green : colors.early}
+      isScrollable={false}
+    >
+      <SectionList
+        sections={sections}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={7}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={screenStyles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Banners />
+            <BagProgressCard {...progress} isAllPacked={isAllPacked} canAdd={!isAtLimit} />
+            {isAtLimit && <BagLimitNotice />}
+          </View>
+        }
+        renderSectionHeader={({ section }) => (
+          <BagGroupHeader group={section.key} {...getBagProgress(section.data)} />
+        )}
+        renderItem={({ item, index, section }) => (
+          <BagItemRow
+            item={item}
+            index={index}
+            isLast={index === section.data.length - 1}
+            isEditing={item.id === editingId}
+            onEditingChange={setEditingId}
+          />
+        )}
+        ListFooterComponent={
+          <Button
+            variant="plain"
+            label={t('bag.uncheckAll')}
+            disabled={progress.packedCount === 0}
+            onPress={() => uncheckAllBagItems(runtime)}
+            style={styles.footer}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  footer: { marginTop: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { DetailScreen } from '@/components/layout/DetailScreen';
+import { KeepAwake } from '@/components/ui/KeepAwake';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { colors } from '@/theme/tokens';
+import { BirthStep } from './BirthStep';
+import { EmergencyCallButton } from './EmergencyCallButton';
+
+const STEPS = [
+  'call',
+  'prepare',
+  'position',
+  'support',
+  'warm',
+  'breathing',
+  'cord',
+  'watch',
+] as const;
+
+/** First aid for a birth before help arrives. The screen stays on, since both hands are busy. */
+export function EmergencyBirthScreen() {
+  const { t } = useLocalizer();
+  return (
+    <DetailScreen
+      title={t('help.birth.title')}
+      accent={colors.running}
+      footer={<EmergencyCallButton />}
+    >
+      <KeepAwake />
+      <Notice
+        icon="warning"
+        color={colors.red}
+        title={t('help.birth.cordFirst.title')}
+        message={t('help.birth.cordFirst.body')}
+      />
+      <ListGroup>
+        {STEPS.map((step, index) => (
+          <BirthStep
+            key={step}
+            position={index + 1}
+            title={t(`help.birth.steps.${step}.title`)}
+            body={t(`help.birth.steps.${step}.body`)}
+          />
+        ))}
+      </ListGroup>
+    </DetailScreen>
+  );
+}
