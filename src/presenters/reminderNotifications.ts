@@ -1,14 +1,28 @@
 import type { AppData } from '@/domain/appData';
+import { getReminderOccurrences, type ReminderOccurrence } from '@/domain/reminderSchedule';
 import type { LabourSummary } from '@/domain/summary';
 import type { Translate } from '@/i18n/translator';
-import type { ScheduledNotification } from './notificationTypes';
+import { SCHEDULE_ID_PREFIX, type ScheduledNotification } from './notificationTypes';
 
-// SEAM
 export function getReminderNotifications(
-  _t: Translate,
-  _data: AppData,
-  _summary: LabourSummary,
-  _now: number,
+  t: Translate,
+  data: AppData,
+  summary: LabourSummary,
+  now: number,
 ): ScheduledNotification[] {
-  return [];
+  return getReminderOccurrences(data.reminders, summary)
+    .filter(({ deliverAt }) => deliverAt > now)
+    .map((occurrence) => getReminderNotification(t, occurrence));
+}
+
+export function getReminderNotification(
+  t: Translate,
+  { id, category, deliverAt }: ReminderOccurrence,
+): ScheduledNotification {
+  return {
+    id: `${SCHEDULE_ID_PREFIX}reminder.${id}`,
+    at: deliverAt,
+    title: t(`reminders.category.${category}.title`),
+    body: t(`reminders.category.${category}.body`),
+  };
 }

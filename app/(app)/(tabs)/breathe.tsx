@@ -1,6 +1,5 @@
-import { TabScreen } from '@/components/layout/TabScreen';
+import { BreatheScreen } from '@/components/breathing/BreatheScreen';
 
-// SEAM
-export default function Route() {
-  return <TabScreen title="breathe">{null}</TabScreen>;
+export default function BreatheRoute() {
+  return <BreatheScreen />;
 }

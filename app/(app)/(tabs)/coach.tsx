@@ -1,6 +1,5 @@
-import { TabScreen } from '@/components/layout/TabScreen';
+import { CoachScreen } from '@/components/coach/CoachScreen';
 
-// SEAM
-export default function Route() {
-  return <TabScreen title="coach">{null}</TabScreen>;
+export default function CoachRoute() {
+  return <CoachScreen />;
 }

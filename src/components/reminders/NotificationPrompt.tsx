@@ -1,4 +1,72 @@
-// SEAM
+import { useEffect, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAppState } from '@/hooks/useAppState';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import { logError } from '@/services/logError';
+import { requestNotificationPermission } from '@/store/notificationActions';
+import {
+  openExactAlarmSettings,
+  openNotificationSettings,
+} from '@/store/reminders/reminderActions';
+import { colors } from '@/theme/tokens';
+
+/** Offers whatever reminders still lack: the notification permission, then exact alarms. */
 export function NotificationPrompt() {
-  return null;
+  const { t } = useLocalizer();
+  const runtime = useRuntime();
+  const permission = useAppState((state) => state.notificationPermission);
+  if (permission === 'granted') return <ExactAlarmPrompt />;
+  const action =
+    permission === 'denied'
+      ? { label: t('common.openSettings'), onPress: () => openNotificationSettings(runtime) }
+      : {
+          label: t('reminders.permission.allow'),
+          onPress: () => requestNotificationPermission(runtime),
+        };
+  return (
+    <Notice
+      icon="notifications-off-outline"
+      title={t('reminders.permission.title')}
+      message={t('reminders.permission.body')}
+    >
+      <Button variant="tinted" accent={colors.amber} {...action} />
+    </Notice>
+  );
+}
+
+function ExactAlarmPrompt() {
+  const { t } = useLocalizer();
+  const runtime = useRuntime();
+  if (useCanScheduleExactAlarms()) return null;
+  return (
+    <Notice
+      icon="alarm-outline"
+      title={t('reminders.exactAlarms.title')}
+      message={t('reminders.exactAlarms.body')}
+    >
+      <Button
+        variant="tinted"
+        accent={colors.amber}
+        label={t('reminders.exactAlarms.allow')}
+        onPress={() => openExactAlarmSettings(runtime)}
+      />
+    </Notice>
+  );
+}
+
+/** Read again on each return from the system settings. */
+function useCanScheduleExactAlarms(): boolean {
+  const { nativeBridge } = useRuntime().services;
+  const isForeground = useAppState((state) => state.isForeground);
+  const [canSchedule, setCanSchedule] = useState(true);
+  useEffect(() => {
+    if (!isForeground) return;
+    nativeBridge
+      .getSurfaceStatus()
+      .then((status) => setCanSchedule(status.canScheduleExactAlarms))
+      .catch((error) => logError('Surface status read', error));
+  }, [nativeBridge, isForeground]);
+  return canSchedule;
 }

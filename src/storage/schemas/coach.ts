@@ -14,6 +14,7 @@ export const reminderSchema = createRecordSchema<Reminder>({
   intervalMin: Joi.number().integer().min(REMINDER_INTERVAL_MIN.min).max(REMINDER_INTERVAL_MIN.max),
   enabled: Joi.boolean(),
   lastFiredAt: nullableInstantSchema,
+  restartedAt: nullableInstantSchema,
 });
 
 export const firedReminderSchema = createRecordSchema<FiredReminder>({

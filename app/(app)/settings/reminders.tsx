@@ -1,0 +1,5 @@
+import { ReminderSettingsScreen } from '@/components/reminders/ReminderSettingsScreen';
+
+export default function ReminderSettingsRoute() {
+  return <ReminderSettingsScreen />;
+}
