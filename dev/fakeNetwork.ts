@@ -1,4 +1,16 @@
-// SEAM
+import { createEmitter } from './createEmitter';
+
 export function createFakeNetwork() {
-  return {};
+  const emitter = createEmitter<boolean>();
+  let isOnline = true;
+  return {
+    setOnline(value: boolean): void {
+      isOnline = value;
+      emitter.emit(value);
+    },
+    addOnlineListener(listener: (isOnline: boolean) => void) {
+      listener(isOnline);
+      return emitter.addListener(listener);
+    },
+  };
 }

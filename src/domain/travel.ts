@@ -25,7 +25,8 @@ export interface WeatherAllowance {
 }
 
 export function getWeatherAllowance(cache: WeatherCache | null, now: number): WeatherAllowance {
-  const report = cache && now - cache.fetchedAt < WEATHER_EXPIRY_MS ? cache : null;
+  // The absolute age also expires a report from before the clock was set back.
+  const report = cache && Math.abs(now - cache.fetchedAt) < WEATHER_EXPIRY_MS ? cache : null;
   return {
     weatherBufferMin: report?.isUsable
       ? WEATHER_BUFFER_MIN[report.severity]

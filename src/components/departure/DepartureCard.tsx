@@ -1,4 +1,94 @@
-// SEAM
-export function DepartureCard() {
-  return null;
+import { router, type Href } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { PressableCard } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import type { Translate } from '@/i18n/translator';
+import { formatHoursAndMinutes } from '@/presenters/formatDuration';
+import { colors } from '@/theme/tokens';
+import { useDeparture, type DepartureModel } from './useDeparture';
+
+interface CardLine {
+  text: string;
+  color?: string;
+  numberOfLines?: number;
 }
+
+interface CardContent {
+  overline: string;
+  headline: string;
+  lines: CardLine[];
+  tint?: string;
+  href: Href;
+}
+
+export function DepartureCard() {
+  const { t } = useLocalizer();
+  const departure = useDeparture();
+  const { overline, headline, lines, tint, href } = departure
+    ? getAdviceContent(t, departure)
+    : getInvitationContent(t);
+  return (
+    <PressableCard
+      label={[overline, headline, ...lines.map(({ text }) => text)].join(', ')}
+      tint={tint}
+      onPress={() => router.navigate(href)}
+      style={styles.card}
+    >
+      <Text variant="overline" color={tint}>
+        {overline}
+      </Text>
+      <Text variant="subheading" color={tint}>
+        {headline}
+      </Text>
+      {lines.map(({ text, color = tint && colors.textSecondary, numberOfLines }, index) => (
+        <Text key={index} variant="caption" color={color} numberOfLines={numberOfLines}>
+          {text}
+        </Text>
+      ))}
+    </PressableCard>
+  );
+}
+
+function getInvitationContent(t: Translate): CardContent {
+  return {
+    overline: t('departure.overline'),
+    headline: t('departure.noHospital.headline'),
+    lines: [{ text: t('departure.noHospital.remark') }],
+    href: '/hospital',
+  };
+}
+
+function getAdviceContent(t: Translate, departure: DepartureModel): CardContent {
+  const { text, tint, adviceType, hospital } = departure;
+  const showsWeather = ['noLabour', 'leaveBy', 'leaveNow'].includes(adviceType);
+  const weatherLines = showsWeather ? getWeatherLines(t, departure) : [];
+  const adviceLines = [text.remark, text.timing].flatMap((line) => (line ? { text: line } : []));
+  const hasSpareLine = !text.remark && weatherLines.length === 0;
+  const nameLines = hasSpareLine ? [{ text: hospital.name, numberOfLines: 1 }] : [];
+  return {
+    overline: text.overline,
+    headline: text.headline,
+    lines: [...nameLines, ...adviceLines, ...weatherLines],
+    tint,
+    href: '/departure',
+  };
+}
+
+/** The buffer follows the line that causes it. */
+function getWeatherLines(t: Translate, { plan, weatherText }: DepartureModel): CardLine[] {
+  const { alert, defaultNote } = weatherText;
+  const duration = formatHoursAndMinutes(t, plan.weatherBufferMin);
+  const appendBuffer = (reason: string) => t('departure.weather.withBuffer', { reason, duration });
+  const lines: CardLine[] = [];
+  if (alert) {
+    const text = defaultNote ? alert : appendBuffer(alert);
+    lines.push({ text, color: colors.amber, numberOfLines: 3 });
+  }
+  if (defaultNote) lines.push({ text: appendBuffer(defaultNote) });
+  return lines;
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 4 },
+});

@@ -1,0 +1,5 @@
+import { DepartureScreen } from '@/components/departure/DepartureScreen';
+
+export default function DepartureRoute() {
+  return <DepartureScreen />;
+}
