@@ -1,7 +1,8 @@
 import type { AppData } from '@/domain/appData';
-import { closeContraction, STORED_CONTRACTION_LIMIT } from '@/domain/contractions';
+import { STORED_CONTRACTION_LIMIT } from '@/domain/contractions';
 import { cancelLabour, completeLabour } from '@/domain/labourEnd';
 import { createLabour, getActiveLabour, putLabourContractions } from '@/domain/labours';
+import type { Contraction } from '@/domain/model';
 import { putPastBirth } from '@/domain/pastBirths';
 import { PROFILE_PAST_BIRTH_ID } from '@/domain/profile';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
@@ -33,20 +34,20 @@ function addActiveLabour(data: AppData, now: number): AppData {
 /** Built without commands, each of which would summarise the whole log again. */
 function createLabourAtLimit(now: number): AppData {
   const labour = createLabour('labour', now);
-  const template = addContraction(createReadyData(), {
-    startAt: now,
-    durationSec: 60,
-  }).contractions;
-  const contractions = Array.from({ length: STORED_CONTRACTION_LIMIT }).flatMap((_, index) => {
+  const contractions = Array.from({ length: STORED_CONTRACTION_LIMIT }, (_, index): Contraction => {
     const startAt =
       now - (index + 1) * 4 * MINUTE_MS + Math.round(20 * Math.sin(index)) * SECOND_MS;
-    return template.map((contraction) =>
-      closeContraction(
-        { ...contraction, id: `contraction-${index}`, labourId: labour.id, startAt },
-        startAt + 55 * SECOND_MS,
-        false,
-      ),
-    );
+    return {
+      id: `contraction-${index}`,
+      labourId: labour.id,
+      startAt,
+      endAt: startAt + MINUTE_MS,
+      durationSec: 60,
+      intervalSec: null,
+      intensity: null,
+      source: 'phone',
+      isDurationUnreliable: false,
+    };
   });
   return putLabourContractions(createReadyData(), labour, contractions);
 }

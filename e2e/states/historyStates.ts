@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Translate } from '@/i18n/translator';
 import { swipeLeft } from '../swipeLeft';
 import { pressButton, type ScreenState } from './screenState';
 
@@ -6,6 +7,10 @@ const path = '/history';
 
 function getNewestRow(page: Page) {
   return page.getByTestId('contraction-row').first();
+}
+
+function showWholeChart(page: Page, t: Translate) {
+  return page.getByRole('radio', { name: t('history.chart.all') }).click();
 }
 
 export const HISTORY_STATES: ScreenState[] = [
@@ -18,13 +23,14 @@ export const HISTORY_STATES: ScreenState[] = [
     name: 'history-500',
     scenario: '500-contractions',
     path,
-    prepare: (page, t) => page.getByRole('radio', { name: t('history.chart.all') }).click(),
+    prepare: showWholeChart,
   },
+  { name: 'history-5000', scenario: 'contraction-limit', path, prepare: showWholeChart },
   {
     name: 'history-long-gap',
     scenario: 'after-false-alarm',
     path,
-    prepare: (page, t) => page.getByRole('radio', { name: t('history.chart.all') }).click(),
+    prepare: showWholeChart,
   },
   {
     name: 'history-earlier-day',

@@ -97,7 +97,8 @@ export function deleteContraction(data: AppData, contractionId: string): AppData
  */
 export function restoreContraction(data: AppData, contraction: Contraction, now: number): AppData {
   const { id, labourId, startAt } = contraction;
-  const span = { startAt, endAt: contraction.endAt ?? now };
+  // A running contraction has no end yet, so any later one takes its time.
+  const span = { startAt, endAt: contraction.endAt ?? Infinity };
   const hasLabourEnded = data.labours.some(
     (labour) => labour.id === labourId && labour.status !== 'active',
   );

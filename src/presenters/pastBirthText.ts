@@ -50,14 +50,14 @@ export function getMilestones(localizer: Localizer, archive: ArchivedLabour): Mi
 
 export function describePrediction(localizer: Localizer, prediction: Prediction, titleAt: number) {
   const { t } = localizer;
-  const formatTime = (at: number) => formatTimeNear(localizer, at, titleAt);
+  const earliestAt = roundEstimate(prediction.etaEarliest);
   return {
     range: t('pastBirths.prediction.range', {
-      from: formatTime(roundEstimate(prediction.etaEarliest)),
-      to: formatTime(roundEstimate(prediction.etaLatest)),
+      from: formatTimeNear(localizer, earliestAt, titleAt),
+      to: formatTimeNear(localizer, roundEstimate(prediction.etaLatest), earliestAt),
     }),
     detail: t('pastBirths.prediction.detail', {
-      time: formatTime(prediction.computedAt),
+      time: formatTimeNear(localizer, prediction.computedAt, titleAt),
       confidence: prediction.confidence,
     }),
   };

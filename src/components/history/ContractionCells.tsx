@@ -27,7 +27,7 @@ export function ContractionCells({ contraction }: { contraction: Contraction }) 
 
   const start = (
     <View style={styles.marked}>
-      <Text>{formatClockTime(localizer, startAt)}</Text>
+      <Text style={styles.time}>{formatClockTime(localizer, startAt)}</Text>
       {source !== 'phone' && (
         <Icon name={SOURCE_ICONS[source]} size={markSize} color={colors.textMuted} />
       )}
@@ -91,6 +91,7 @@ function LabelledCell({ label, children }: { label: string; children: ReactNode 
 
 const styles = StyleSheet.create({
   marked: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  time: { flexShrink: 1 },
   badge: {
     minWidth: 34,
     paddingHorizontal: spacing.xs,

@@ -5,7 +5,23 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useIsStacked } from '@/hooks/useTextScale';
 import { formatDay } from '@/presenters/formatTime';
 import { spacing } from '@/theme/tokens';
-import { columnStyles } from './columnStyles';
+import { columnStyles, INTENSITY_COLUMN_WIDTH } from './columnStyles';
+
+/** The last heading is wider than its column, and takes the difference from the one before. */
+const LAST_HEADING_OVERHANG = 44;
+const COLUMNS = [
+  { labelKey: 'history.began', style: columnStyles.start },
+  { labelKey: 'history.length', style: columnStyles.duration },
+  { labelKey: 'history.apart', style: columnStyles.interval },
+  {
+    labelKey: 'history.strength',
+    style: {
+      width: INTENSITY_COLUMN_WIDTH + LAST_HEADING_OVERHANG,
+      marginLeft: -LAST_HEADING_OVERHANG,
+      textAlign: 'right',
+    },
+  },
+] as const;
 
 interface DayHeaderProps {
   dayStartAt: number;
@@ -26,18 +42,11 @@ export const DayHeader = memo(function DayHeader({ dayStartAt, todayStartAt }: D
       )}
       {!isStacked && (
         <View aria-hidden style={columnStyles.row}>
-          <Text variant="overline" maxScale={1} style={columnStyles.start}>
-            {t('history.began')}
-          </Text>
-          <Text variant="overline" maxScale={1} style={columnStyles.duration}>
-            {t('history.length')}
-          </Text>
-          <Text variant="overline" maxScale={1} style={columnStyles.interval}>
-            {t('history.apart')}
-          </Text>
-          <Text variant="overline" maxScale={1} style={columnStyles.intensity}>
-            {t('history.strength')}
-          </Text>
+          {COLUMNS.map(({ labelKey, style }) => (
+            <Text key={labelKey} variant="overline" maxScale={1} style={[styles.heading, style]}>
+              {t(labelKey)}
+            </Text>
+          ))}
         </View>
       )}
     </View>
@@ -46,5 +55,6 @@ export const DayHeader = memo(function DayHeader({ dayStartAt, todayStartAt }: D
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: 8 },
+  heading: { letterSpacing: 0.3 },
   day: { paddingHorizontal: spacing.md },
 });

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ContractionChart } from '@/components/chart/ContractionChart';
 import { Banners } from '@/components/layout/Banners';
 import { PhaseChip } from '@/components/timer/PhaseChip';
-import { QuickAction } from '@/components/ui/QuickAction';
 import { IconButton } from '@/components/ui/IconButton';
+import { QuickAction } from '@/components/ui/QuickAction';
 import type { Contraction } from '@/domain/model';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useIsStacked } from '@/hooks/useTextScale';
 import { spacing } from '@/theme/tokens';
 
 interface HistoryHeaderProps {
@@ -20,18 +21,23 @@ export const HistoryHeader = memo(function HistoryHeader({
   todayStartAt,
 }: HistoryHeaderProps) {
   const { t } = useLocalizer();
+  const PastBirthsButton = useIsStacked() ? IconButton : QuickAction;
   const hasContractions = contractions.length > 0;
   return (
     <View style={styles.header}>
       <Banners />
       <View style={styles.toolbar}>
-        <PhaseChip />
+        <View style={styles.phase}>
+          <PhaseChip />
+        </View>
         <View style={styles.actions}>
-          <QuickAction
-            icon="albums-outline"
-            label={t('pastBirths.title')}
-            onPress={() => router.push('/past-births')}
-          />
+          <View style={styles.link}>
+            <PastBirthsButton
+              icon="albums-outline"
+              label={t('pastBirths.title')}
+              onPress={() => router.push('/past-births')}
+            />
+          </View>
           {hasContractions && (
             <IconButton
               icon="add"
@@ -56,10 +62,11 @@ const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  link: { flexShrink: 1 },
+  phase: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
 });

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
+export const INTENSITY_COLUMN_WIDTH = 36;
+
 /** The table's columns, shared by its headings and its rows. */
 export const columnStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
-  start: { flex: 1.2 },
+  start: { flex: 1.25 },
   duration: { flex: 1 },
-  interval: { flex: 0.95 },
-  intensity: { flex: 1, alignItems: 'flex-end', textAlign: 'right' },
+  interval: { flex: 1.25 },
+  intensity: { width: INTENSITY_COLUMN_WIDTH },
 });

@@ -45,7 +45,7 @@ export function useContractionForm(stored: CompletedContraction | null) {
               time: formatDayAndTime(localizer, error.otherStartAt, now),
             })
           : t(`history.error.${error.type}`);
-      setError(getErrorField(error, entry, now), { message });
+      setError(getErrorField(error, entry, now), { message }, { shouldFocus: true });
       return;
     }
     saveContractionEntry(runtime, entry);

@@ -38,7 +38,7 @@ export function DawnScreen({ labourId }: { labourId: string }) {
               {formatClockTime(localizer, birthAt)}
             </Text>
             <Text variant="label" color={colors.textSecondary} isCentered>
-              {formatDate(localizer, birthAt)}
+              {t('labourEnd.dawn.bornOn', { date: formatDate(localizer, birthAt) })}
             </Text>
           </View>
           <Text isCentered>{t('labourEnd.dawn.body')}</Text>

@@ -73,7 +73,7 @@ export function DawnSky() {
       </Animated.View>
       <View style={styles.foreground}>
         <Svg {...sceneProps}>
-          <G opacity={0.55}>
+          <G opacity={0.8}>
             <Path d={STARS} stroke={colors.text} strokeWidth={1.6} strokeLinecap="round" />
             <Path d={CRESCENT} fill={colors.moon} />
           </G>

@@ -50,8 +50,8 @@ export function LabourEndForm({ labourId }: { labourId: string }) {
         />
       }
     >
-      <Text>{t('labourEnd.body')}</Text>
       <BirthTimesFields control={control} />
+      <Text>{t('labourEnd.body')}</Text>
       <Card>
         <Text variant="subheading" role="heading">
           {t('labourEnd.stoppedTitle')}

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { getLabourHours } from '@/domain/labourEnd';
 import type { PastBirth } from '@/domain/model';
+import { parseDecimal } from '@/domain/parseDecimal';
 import { HOUR_MS } from '@/domain/time';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -42,7 +43,7 @@ export function PastBirthForm({ stored }: { stored: PastBirth | null }) {
       runtime,
       hasDates
         ? { id, startAt, birthAt, hours: getLabourHours({ startAt, birthAt }) }
-        : { id, startAt: null, birthAt: null, hours: Number(hours) },
+        : { id, startAt: null, birthAt: null, hours: Number(parseDecimal(hours)) },
     );
     navigateBack();
   });
@@ -51,7 +52,13 @@ export function PastBirthForm({ stored }: { stored: PastBirth | null }) {
     <DetailScreen
       title={t(stored ? 'pastBirths.form.title' : 'pastBirths.add')}
       accent={colors.running}
-      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          accent={colors.running}
+          label={t('common.save')}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       {!isTimed && (
         <SegmentedControl
@@ -61,6 +68,7 @@ export function PastBirthForm({ stored }: { stored: PastBirth | null }) {
             { value: false, label: t('pastBirths.form.hoursOnly') },
           ]}
           value={mode.value}
+          accent={colors.running}
           onChange={mode.onChange}
         />
       )}
