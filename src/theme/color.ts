@@ -21,3 +21,8 @@ export function mixColor(color: string, alpha: number, background: string = colo
   );
   return `#${channels.map(formatChannel).join('')}`;
 }
+
+/** The fill of a tinted card. Mixing over the neutral page colour keeps warm tints from turning grey. */
+export function getTintColor(color: string): string {
+  return mixColor(color, 0.14, colors.pageBottom);
+}

@@ -29,3 +29,6 @@ export const radii = { sm: 12, md: 16, lg: 22, xl: 28, pill: 999 } as const;
 export const sizes = { touchTarget: 48, button: 56, mainButton: 88, iconTile: 38 } as const;
 
 export const motion = { pressMs: 100, pressScale: 0.97, fadeMs: 220 } as const;
+
+/** At the centre of the sky's glow: the most at which muted text keeps 4.5:1 contrast. */
+export const GLOW_OPACITY = 0.17;

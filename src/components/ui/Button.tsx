@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { mixColor } from '@/theme/color';
+import { mixColor, withAlpha } from '@/theme/color';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -45,7 +45,7 @@ export function Button({
   );
 }
 
-export function getButtonColors(variant: ButtonVariant, accent: string) {
+function getButtonColors(variant: ButtonVariant, accent: string) {
   switch (variant) {
     case 'filled':
       return { backgroundColor: accent, borderColor: accent, color: colors.textOnAccent };
@@ -56,7 +56,7 @@ export function getButtonColors(variant: ButtonVariant, accent: string) {
         color: colors.text,
       };
     case 'outline':
-      return { borderColor: colors.track, color: colors.textSecondary };
+      return { borderColor: withAlpha(colors.textMuted, 0.35), color: colors.textSecondary };
     case 'plain':
       return { borderColor: 'transparent', color: accent };
   }

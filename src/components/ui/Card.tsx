@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { mixColor } from '@/theme/color';
+import { getTintColor, mixColor } from '@/theme/color';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -18,7 +18,7 @@ export function PressableCard({ tint, isRaised, style, ...props }: TouchableProp
 }
 
 function getSurfaceStyle({ tint, isRaised }: SurfaceProps): ViewStyle {
-  if (tint) return { backgroundColor: mixColor(tint, 0.11), borderColor: mixColor(tint, 0.5) };
+  if (tint) return { backgroundColor: getTintColor(tint), borderColor: mixColor(tint, 0.5) };
   return {
     backgroundColor: isRaised ? colors.raised : colors.card,
     borderColor: colors.border,

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
-import { colors } from '@/theme/tokens';
+import { colors, GLOW_OPACITY } from '@/theme/tokens';
 
 const SKY_WIDTH = 390;
 const STAR_FIELD_HEIGHT = 330;
@@ -33,14 +33,14 @@ const StarField = memo(function StarField() {
         <Path
           d={getStarPath(1, 44)}
           stroke={colors.text}
-          strokeOpacity={0.2}
+          strokeOpacity={0.3}
           strokeWidth={1.3}
           strokeLinecap="round"
         />
         <Path
           d={getStarPath(45, 12)}
           stroke={colors.text}
-          strokeOpacity={0.36}
+          strokeOpacity={0.5}
           strokeWidth={1.9}
           strokeLinecap="round"
         />
@@ -63,8 +63,8 @@ export const NightSky = memo(function NightSky({ accent, glowY = 0.08 }: NightSk
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={accent} stopOpacity={0.22} />
-            <Stop offset={0.5} stopColor={accent} stopOpacity={0.1} />
+            <Stop offset={0} stopColor={accent} stopOpacity={GLOW_OPACITY} />
+            <Stop offset={0.4} stopColor={accent} stopOpacity={GLOW_OPACITY * 0.75} />
             <Stop offset={1} stopColor={accent} stopOpacity={0} />
           </RadialGradient>
         </Defs>
