@@ -18,7 +18,12 @@ export function expectConsistentLog(data: AppData): void {
       const expectedIntervalSec = previous ? getElapsedSec(previous.startAt, startAt) : null;
       const hasOverlap = previous !== undefined && (previous.endAt ?? previous.startAt) > startAt;
       const durationMs = (endAt ?? startAt) - startAt;
-      return hasOverlap || intervalSec !== expectedIntervalSec || durationMs < 0 || durationMs > MAX_DURATION_MS;
+      return (
+        hasOverlap ||
+        intervalSec !== expectedIntervalSec ||
+        durationMs < 0 ||
+        durationMs > MAX_DURATION_MS
+      );
     }),
   );
   expect(faults).toEqual([]);

@@ -18,3 +18,7 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
     default: { open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn() },
   }));
 }
+
+// The presets default to a 750 pt window at 200% text, which is no phone.
+const phoneWindow = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phoneWindow, screen: phoneWindow });

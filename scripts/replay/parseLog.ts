@@ -26,7 +26,12 @@ const logSchema = Joi.object<LabourLog>({
       Joi.object({
         startOffsetSec: secondsSchema.required(),
         durationSec: secondsSchema.empty(null).default(DEFAULT_DURATION_SEC),
-        intensity: Joi.number().integer().min(INTENSITY_RANGE.min).max(INTENSITY_RANGE.max).allow(null).default(null),
+        intensity: Joi.number()
+          .integer()
+          .min(INTENSITY_RANGE.min)
+          .max(INTENSITY_RANGE.max)
+          .allow(null)
+          .default(null),
       }),
     )
     .required(),

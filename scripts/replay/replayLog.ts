@@ -26,7 +26,12 @@ function createLogData({ firstBaby, pastBirthHours }: LabourLog): AppData {
   return {
     ...updateProfile(createInitialData('en'), { firstBaby }),
     hospital: { ...SAMPLE_HOSPITAL, driveMinutes: 30 },
-    pastBirths: pastBirthHours.map((hours, index) => ({ id: `past-${index}`, startAt: null, birthAt: null, hours })),
+    pastBirths: pastBirthHours.map((hours, index) => ({
+      id: `past-${index}`,
+      startAt: null,
+      birthAt: null,
+      hours,
+    })),
   };
 }
 
@@ -42,7 +47,12 @@ export function replayLog(log: LabourLog): ReplayRow[] {
   return contractions.map(({ startOffsetSec, durationSec, intensity }, index) => {
     const startAt = FIRST_START_AT + (startOffsetSec - firstOffsetSec) * SECOND_MS;
     const stopAt = startAt + durationSec * SECOND_MS;
-    const start: Command = { id: `start-${index}`, type: 'start', source: 'watch', issuedAt: startAt };
+    const start: Command = {
+      id: `start-${index}`,
+      type: 'start',
+      source: 'watch',
+      issuedAt: startAt,
+    };
     const stop: Command = { id: `stop-${index}`, type: 'stop', source: 'watch', issuedAt: stopAt };
     const result = applyCommand(applyCommand(data, start).data, stop);
     data = intensity === null ? result.data : setIntensity(result.data, start.id, intensity);

@@ -14,7 +14,9 @@ const EPISODE_GAP: Timing = [2 * 3600 + 1, 65];
 const withHospital = { ...createOnboardedData(), hospital: SAMPLE_HOSPITAL };
 
 function getAlertPositions(type: AlertType, timings: Timing[], data = createOnboardedData()) {
-  return timeSeries(data, timings).alerts.filter(([alertType]) => alertType === type).map(([, position]) => position);
+  return timeSeries(data, timings)
+    .alerts.filter(([alertType]) => alertType === type)
+    .map(([, position]) => position);
 }
 
 describe('fiveOneOne', () => {
@@ -38,7 +40,13 @@ describe('fiveOneOne', () => {
 
 describe('longContraction', () => {
   test('is sent at every Stop over 120 s', () => {
-    expect(getAlertPositions('longContraction', [[0, 120], [400, 121], [400, 130]])).toEqual([2, 3]);
+    expect(
+      getAlertPositions('longContraction', [
+        [0, 120],
+        [400, 121],
+        [400, 130],
+      ]),
+    ).toEqual([2, 3]);
   });
 
   test('ignores a flagged duration', () => {
@@ -47,7 +55,10 @@ describe('longContraction', () => {
   });
 
   test('is shown again at the next long Stop after a dismissal', () => {
-    const dismissedData = dismissAlert(timeSeries(createOnboardedData(), [[0, 130]]).data, 'longContraction');
+    const dismissedData = dismissAlert(
+      timeSeries(createOnboardedData(), [[0, 130]]).data,
+      'longContraction',
+    );
     expect(timeSeries(dismissedData, [[400, 130]]).summary.visibleAlert).toBe('longContraction');
   });
 });
@@ -56,12 +67,18 @@ test.each([
   ['2027-02-06', []],
   ['2027-02-07', [1]],
 ])('a due date of %s sends preterm at %j', (dueDate, expectedPositions) => {
-  expect(getAlertPositions('preterm', repeatTiming(2, [600, 40]), createOnboardedData({ dueDate }))).toEqual(expectedPositions);
+  expect(
+    getAlertPositions('preterm', repeatTiming(2, [600, 40]), createOnboardedData({ dueDate })),
+  ).toEqual(expectedPositions);
 });
 
 describe('departureDue', () => {
   test('repeats after three intervals over 10 min', () => {
-    const timings = [...repeatTiming(6, [240, 60]), ...repeatTiming(3, [601, 60]), ...repeatTiming(6, [240, 60])];
+    const timings = [
+      ...repeatTiming(6, [240, 60]),
+      ...repeatTiming(3, [601, 60]),
+      ...repeatTiming(6, [240, 60]),
+    ];
     expect(getAlertPositions('departureDue', timings, withHospital)).toHaveLength(2);
   });
 
@@ -76,21 +93,26 @@ describe('a new episode', () => {
   const regular = repeatTiming(10, [240, 50]);
 
   test('sends an alert again', () => {
-    expect(getAlertPositions('regularPattern', [...regular, EPISODE_GAP, ...regular])).toEqual([10, 20]);
+    expect(getAlertPositions('regularPattern', [...regular, EPISODE_GAP, ...regular])).toEqual([
+      10, 20,
+    ]);
   });
 
   test('resets alerts when its first contraction was added by hand', () => {
     const { data, now } = timeSeries(createOnboardedData(), regular);
     const startAt = now + 3 * HOUR_MS;
     const entry = { id: 'missed', startAt, endAt: startAt + MINUTE_MS, intensity: null };
-    expect(getAlertPositions('regularPattern', regular, saveEntry(data, entry, entry.endAt))).toEqual([9]);
+    expect(
+      getAlertPositions('regularPattern', regular, saveEntry(data, entry, entry.endAt)),
+    ).toEqual([9]);
   });
 });
 
 describe('the alert on Home', () => {
   function getAlertWithWaters(colour: WatersColour) {
     const data = addContraction(createOnboardedData(), { startAt: NOW, durationSec: 130 });
-    return summarizeLabour(recordWaters(data, { brokeAt: NOW, colour }, 'new'), NOW + HOUR_MS).visibleAlert;
+    return summarizeLabour(recordWaters(data, { brokeAt: NOW, colour }, 'new'), NOW + HOUR_MS)
+      .visibleAlert;
   }
 
   test('ranks green waters above a long contraction', () => {
@@ -102,19 +124,29 @@ describe('the alert on Home', () => {
   });
 
   test('stays dismissed while its condition holds', () => {
-    const dismissedData = dismissAlert(timeSeries(createOnboardedData(), FIVE_ONE_ONE).data, 'fiveOneOne');
+    const dismissedData = dismissAlert(
+      timeSeries(createOnboardedData(), FIVE_ONE_ONE).data,
+      'fiveOneOne',
+    );
     expect(timeSeries(dismissedData, [[240, 65]]).summary.visibleAlert).toBeNull();
   });
 
   test('returns when its condition has turned false and holds again', () => {
-    const dismissedData = dismissAlert(timeSeries(createOnboardedData(), FIVE_ONE_ONE).data, 'fiveOneOne');
+    const dismissedData = dismissAlert(
+      timeSeries(createOnboardedData(), FIVE_ONE_ONE).data,
+      'fiveOneOne',
+    );
     const { summary } = timeSeries(dismissedData, [[240, 59], ...repeatTiming(15, [240, 65])]);
     expect(summary.visibleAlert).toBe('fiveOneOne');
   });
 
   test('returns when the colour of dismissed waters changes', () => {
     const clearData = recordWaters(createOnboardedData(), { brokeAt: NOW, colour: 'clear' }, 'new');
-    const greenData = recordWaters(dismissAlert(clearData, 'membranesRuptured'), { brokeAt: NOW, colour: 'green' }, 'other');
+    const greenData = recordWaters(
+      dismissAlert(clearData, 'membranesRuptured'),
+      { brokeAt: NOW, colour: 'green' },
+      'other',
+    );
     expect(summarizeLabour(greenData, NOW).visibleAlert).toBe('membranesRuptured');
   });
 });

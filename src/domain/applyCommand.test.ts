@@ -33,17 +33,24 @@ test('a Stop under 5 s discards the contraction and its empty labour', () => {
 });
 
 test('a Stop at 5 s is kept', () => {
-  expect(applyCommands([createCommand('stop', NOW + 5000)], runningData).contractions).toMatchObject([{ durationSec: 5 }]);
+  expect(
+    applyCommands([createCommand('stop', NOW + 5000)], runningData).contractions,
+  ).toMatchObject([{ durationSec: 5 }]);
 });
 
 test('a Start after 10 min closes and flags the forgotten contraction', () => {
   const data = applyCommands([createCommand('start', NOW + HOUR_MS)], runningData);
-  expect(data.contractions).toMatchObject([{ endAt: NOW + 10 * MINUTE_MS, isDurationUnreliable: true }, { endAt: null, intervalSec: 3600 }]);
+  expect(data.contractions).toMatchObject([
+    { endAt: NOW + 10 * MINUTE_MS, isDurationUnreliable: true },
+    { endAt: null, intervalSec: 3600 },
+  ]);
 });
 
 test('a phone Stop after the clock was set back keeps a flagged zero duration', () => {
   const data = applyCommands([createCommand('stop', NOW - HOUR_MS)], runningData);
-  expect(data.contractions).toMatchObject([{ endAt: NOW, durationSec: 0, isDurationUnreliable: true }]);
+  expect(data.contractions).toMatchObject([
+    { endAt: NOW, durationSec: 0, isDurationUnreliable: true },
+  ]);
 });
 
 test('a phone Start runs after the clock was set back', () => {
@@ -54,17 +61,38 @@ test('a phone Start runs after the clock was set back', () => {
 
 test('fault 5: simultaneous starts, a repeated stop, a deletion and two undos leave one entry', () => {
   const stopAt = NOW + MINUTE_MS;
-  const data = applyCommands([start, createCommand('start', NOW, 'voice'), createCommand('stop', stopAt), createCommand('stop', stopAt, 'voice')]);
+  const data = applyCommands([
+    start,
+    createCommand('start', NOW, 'voice'),
+    createCommand('stop', stopAt),
+    createCommand('stop', stopAt, 'voice'),
+  ]);
   const undo = (next: AppData) => restoreContraction(next, data.contractions[0]!, stopAt);
-  expect(undo(undo(deleteContraction(data, start.id))).contractions).toMatchObject([{ id: start.id, durationSec: 60 }]);
+  expect(undo(undo(deleteContraction(data, start.id))).contractions).toMatchObject([
+    { id: start.id, durationSec: 60 },
+  ]);
 });
 
 const commandsArbitrary = fc
-  .array(fc.record({ type: fc.constantFrom('start', 'stop'), source: fc.constantFrom(...SOURCES), offsetSec: fc.nat(1500) }), { maxLength: 40, size: 'max' })
-  .map((specs) => specs.map(({ type, source, offsetSec }) => createCommand(type, NOW + offsetSec * SECOND_MS, source)));
+  .array(
+    fc.record({
+      type: fc.constantFrom('start', 'stop'),
+      source: fc.constantFrom(...SOURCES),
+      offsetSec: fc.nat(1500),
+    }),
+    { maxLength: 40, size: 'max' },
+  )
+  .map((specs) =>
+    specs.map(({ type, source, offsetSec }) =>
+      createCommand(type, NOW + offsetSec * SECOND_MS, source),
+    ),
+  );
 
 test('any commands in any order leave a sorted log without overlaps', () => {
-  fc.assert(fc.property(commandsArbitrary, (commands) => expectConsistentLog(applyCommands(commands))), { numRuns: 1000 });
+  fc.assert(
+    fc.property(commandsArbitrary, (commands) => expectConsistentLog(applyCommands(commands))),
+    { numRuns: 1000 },
+  );
 });
 
 test('replaying any commands changes nothing', () => {

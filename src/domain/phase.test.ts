@@ -9,7 +9,10 @@ function getSummary(timings: Timing[]) {
 
 function getPhaseWithRatings(ratings: number[]) {
   const { data, now } = timeSeries(createOnboardedData(), repeatTiming(6, [600, 40]));
-  const ratedData = ratings.reduce((next, rating, index) => setIntensity(next, data.contractions[index]!.id, rating), data);
+  const ratedData = ratings.reduce(
+    (next, rating, index) => setIntensity(next, data.contractions[index]!.id, rating),
+    data,
+  );
   return summarizeLabour(ratedData, now).phase;
 }
 

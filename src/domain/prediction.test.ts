@@ -17,11 +17,18 @@ test('the times hold still between contractions', () => {
 
 test('a stale log counts from now and loses 20 points', () => {
   const staleAt = now + 29 * MINUTE_MS + 1;
-  expect(summarizeLabour(data, staleAt).forecast).toMatchObject({ computedAt: staleAt, confidence: 45 });
+  expect(summarizeLabour(data, staleAt).forecast).toMatchObject({
+    computedAt: staleAt,
+    confidence: 45,
+  });
 });
 
 test('intervals that vary by 20% earn no steadiness points', () => {
-  const { forecast } = timeSeries(createOnboardedData(), [[0, 60], [240, 60], [360, 60]]).summary;
+  const { forecast } = timeSeries(createOnboardedData(), [
+    [0, 60],
+    [240, 60],
+    [360, 60],
+  ]).summary;
   expect(forecast?.confidenceTerms.steadyIntervals).toBe(0);
 });
 
@@ -30,8 +37,15 @@ test.each([
   [[6, 8], 0.8],
   [[30], 1.5],
 ])('past births of %j h give a later baby the factor %d', (pastHours, expectedFactor) => {
-  const pastBirths = pastHours.map((hours) => ({ id: `${hours}`, startAt: null, birthAt: null, hours }));
-  expect(getPastBirthFactor({ ...createOnboardedData({ firstBaby: false }), pastBirths })).toBe(expectedFactor);
+  const pastBirths = pastHours.map((hours) => ({
+    id: `${hours}`,
+    startAt: null,
+    birthAt: null,
+    hours,
+  }));
+  expect(getPastBirthFactor({ ...createOnboardedData({ firstBaby: false }), pastBirths })).toBe(
+    expectedFactor,
+  );
 });
 
 test('a Stop stores the latest prediction and phase', () => {

@@ -4,7 +4,10 @@ import { MINUTE_MS } from './time';
 
 const firstBaby = { ...createOnboardedData(), hospital: SAMPLE_HOSPITAL };
 const laterBaby = { ...firstBaby, profile: { ...firstBaby.profile, firstBaby: false } };
-const withPastBirth = { ...laterBaby, pastBirths: [{ id: 'past', startAt: null, birthAt: null, hours: 7 }] };
+const withPastBirth = {
+  ...laterBaby,
+  pastBirths: [{ id: 'past', startAt: null, birthAt: null, hours: 7 }],
+};
 
 // prettier-ignore
 const WORKED_EXAMPLES = [
@@ -19,14 +22,20 @@ const WORKED_EXAMPLES = [
   { data: withPastBirth, count: 6, durationSec: 60, intervalSec: 240, phase: 'active', etaMin: [86.4, 201.6], confidence: 75, leaveByMin: -55, alerts: [['departureDue', 3]] },
 ];
 
-test.each(WORKED_EXAMPLES)('worked example $#: $count × $durationSec s, $intervalSec s apart', ({ data, count, durationSec, intervalSec, ...expected }) => {
-  const { summary, now, alerts } = timeSeries(data, repeatTiming(count, [intervalSec, durationSec]));
-  const getMinutesFromNow = (at: number) => (at - now) / MINUTE_MS;
-  expect({
-    phase: summary.phase,
-    etaMin: [summary.forecast!.etaEarliest, summary.forecast!.etaLatest].map(getMinutesFromNow),
-    confidence: summary.forecast!.confidence,
-    leaveByMin: getMinutesFromNow(summary.departure!.leaveBy!),
-    alerts,
-  }).toEqual(expected);
-});
+test.each(WORKED_EXAMPLES)(
+  'worked example $#: $count × $durationSec s, $intervalSec s apart',
+  ({ data, count, durationSec, intervalSec, ...expected }) => {
+    const { summary, now, alerts } = timeSeries(
+      data,
+      repeatTiming(count, [intervalSec, durationSec]),
+    );
+    const getMinutesFromNow = (at: number) => (at - now) / MINUTE_MS;
+    expect({
+      phase: summary.phase,
+      etaMin: [summary.forecast!.etaEarliest, summary.forecast!.etaLatest].map(getMinutesFromNow),
+      confidence: summary.forecast!.confidence,
+      leaveByMin: getMinutesFromNow(summary.departure!.leaveBy!),
+      alerts,
+    }).toEqual(expected);
+  },
+);

@@ -12,7 +12,9 @@ const UNIVERSAL_WORDS = ['albora', 'siri', 'min', 'apple', 'watch'];
 
 function flattenMessages(node: unknown, path: string[] = []): [string, string][] {
   if (typeof node === 'string') return [[path.join('.'), node]];
-  return Object.entries(node as object).flatMap(([key, child]) => flattenMessages(child, [...path, key]));
+  return Object.entries(node as object).flatMap(([key, child]) =>
+    flattenMessages(child, [...path, key]),
+  );
 }
 
 function getMessageMap(language: Language): Map<string, string> {
@@ -24,7 +26,12 @@ function getPlaceholders(text = ''): string[] {
 }
 
 function getWords(text: string): string[] {
-  return text.replace(/\{\{.+?\}\}|\$\{.+?\}/g, '').toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+  return (
+    text
+      .replace(/\{\{.+?\}\}|\$\{.+?\}/g, '')
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu) ?? []
+  );
 }
 
 function readSourceText(): string {
@@ -45,14 +52,18 @@ describe.each(TRANSLATED_LANGUAGES)('%s', (language) => {
   });
 
   test('has the same placeholders as English', () => {
-    const mismatches = [...english].filter(([key, text]) => String(getPlaceholders(text)) !== String(getPlaceholders(messages.get(key))));
+    const mismatches = [...english].filter(
+      ([key, text]) => String(getPlaceholders(text)) !== String(getPlaceholders(messages.get(key))),
+    );
     expect(mismatches).toEqual([]);
   });
 
   test('has no empty or untranslated text', () => {
     const allowedWords = [...UNIVERSAL_WORDS, ...SHARED_WORDS[language]];
     const untranslated = [...messages].filter(
-      ([key, text]) => text === '' || (text === english.get(key) && getWords(text).some((word) => !allowedWords.includes(word))),
+      ([key, text]) =>
+        text === '' ||
+        (text === english.get(key) && getWords(text).some((word) => !allowedWords.includes(word))),
     );
     expect(untranslated).toEqual([]);
   });
@@ -62,7 +73,15 @@ test('every key is used', () => {
   const sourceText = readSourceText();
   // A key appears as a literal, or matches a template such as `timer.phase.${phase}`.
   const keyPatterns = [...sourceText.matchAll(/['`]([a-zA-Z]+\.[\w.${}]+)['`]/g)].map(
-    ([, key = '']) => new RegExp(`^${key.replace(/\$\{.+?\}/g, '\0').replaceAll('.', '\\.').replaceAll('\0', '\\w+')}(_one|_other)?$`),
+    ([, key = '']) =>
+      new RegExp(
+        `^${key
+          .replace(/\$\{.+?\}/g, '\0')
+          .replaceAll('.', '\\.')
+          .replaceAll('\0', '\\w+')}(_one|_other)?$`,
+      ),
   );
-  expect([...english.keys()].filter((key) => !keyPatterns.some((pattern) => pattern.test(key)))).toEqual([]);
+  expect(
+    [...english.keys()].filter((key) => !keyPatterns.some((pattern) => pattern.test(key))),
+  ).toEqual([]);
 });

@@ -11,10 +11,16 @@ test.each([
   [false, '2027-01-16T00:05:00+01:00', '12:05\u00a0am'],
   [false, '2027-01-16T12:05:00+01:00', '12:05\u00a0pm'],
 ])('with uses24HourClock %s, %s reads %s', (uses24HourClock, instant, expectedText) => {
-  expect(formatClockTime(createLocalizer('en', uses24HourClock), Date.parse(instant))).toBe(expectedText);
+  expect(formatClockTime(createLocalizer('en', uses24HourClock), Date.parse(instant))).toBe(
+    expectedText,
+  );
 });
 
-test.each([[50, '0:50'], [239.6, '4:00'], [3725, '1:02:05']])('%d s on the stopwatch reads %s', (seconds, expectedText) => {
+test.each([
+  [50, '0:50'],
+  [239.6, '4:00'],
+  [3725, '1:02:05'],
+])('%d s on the stopwatch reads %s', (seconds, expectedText) => {
   expect(formatStopwatch(seconds)).toBe(expectedText);
 });
 
@@ -30,6 +36,15 @@ test.each([
 test('an estimate is rounded to 5 min and names the days when it leaves today', () => {
   const etaEarliest = Date.parse('2027-01-16T21:02:00+01:00');
   const etaLatest = Date.parse('2027-01-17T03:28:00+01:00');
-  const prediction = { labourId: 'labour', computedAt: NOW, etaEarliest, etaLatest, confidence: 50 };
-  expect(getEtaText(english, prediction, NOW)).toMatchObject({ range: '21:00–03:30', days: 'Today – Tomorrow' });
+  const prediction = {
+    labourId: 'labour',
+    computedAt: NOW,
+    etaEarliest,
+    etaLatest,
+    confidence: 50,
+  };
+  expect(getEtaText(english, prediction, NOW)).toMatchObject({
+    range: '21:00–03:30',
+    days: 'Today – Tomorrow',
+  });
 });

@@ -13,7 +13,12 @@ import { encodeDocument } from './document';
 import { Repository } from './repository';
 
 const defaults = createInitialData('en');
-const labourData = addSeries(createOnboardedData(), { count: 4, intervalSec: 240, durationSec: 60, lastStartAt: NOW });
+const labourData = addSeries(createOnboardedData(), {
+  count: 4,
+  intervalSec: 240,
+  durationSec: 60,
+  lastStartAt: NOW,
+});
 
 async function createStorage(data: AppData) {
   const storage = createFakeStorage(createMemoryStorage());
@@ -42,14 +47,26 @@ test('only changed collections are written', async () => {
 });
 
 test('corrupt JSON is quarantined and its collection starts empty', async () => {
-  const { storage, data, hasCorruption } = await loadWithText('albora:contractions', '{"records":[{');
-  expect({ hasCorruption, contractions: data.contractions }).toEqual({ hasCorruption: true, contractions: [] });
+  const { storage, data, hasCorruption } = await loadWithText(
+    'albora:contractions',
+    '{"records":[{',
+  );
+  expect({ hasCorruption, contractions: data.contractions }).toEqual({
+    hasCorruption: true,
+    contractions: [],
+  });
   expect(await storage.getItem(`albora:quarantine:contractions:${NOW}`)).toBe('{"records":[{');
 });
 
 test('one invalid record does not discard the others', async () => {
-  const records = labourData.contractions.with(1, { ...labourData.contractions[1]!, intensity: 11 });
-  const { data } = await loadWithText('albora:contractions', JSON.stringify({ version: 1, records }));
+  const records = labourData.contractions.with(1, {
+    ...labourData.contractions[1]!,
+    intensity: 11,
+  });
+  const { data } = await loadWithText(
+    'albora:contractions',
+    JSON.stringify({ version: 1, records }),
+  );
   expect(data.contractions.map(({ intervalSec }) => intervalSec)).toEqual([null, 480, 240]);
 });
 
@@ -70,16 +87,24 @@ test('loading fails when corrupt text cannot be quarantined', async () => {
   await expect(new Repository(storage).load(defaults, NOW)).rejects.toThrow('quarantine');
 });
 
-test.each([0, 1, 2, 3])('a kill after %i writes of a birth keeps every contraction', async (writeCount) => {
-  const storage = await createStorage(labourData);
-  const repository = new Repository(storage);
-  const { data } = await repository.load(defaults, NOW);
-  const birthAt = NOW + HOUR_MS;
-  storage.faults.remainingWriteCount = writeCount;
-  await expect(repository.save(completeLabour(data, { startAt: NOW, birthAt }, birthAt))).rejects.toThrow();
-  const reloaded = await new Repository(storage).load(defaults, birthAt);
-  expect(reloaded).toMatchObject({ hasCorruption: false, data: { contractions: labourData.contractions } });
-});
+test.each([0, 1, 2, 3])(
+  'a kill after %i writes of a birth keeps every contraction',
+  async (writeCount) => {
+    const storage = await createStorage(labourData);
+    const repository = new Repository(storage);
+    const { data } = await repository.load(defaults, NOW);
+    const birthAt = NOW + HOUR_MS;
+    storage.faults.remainingWriteCount = writeCount;
+    await expect(
+      repository.save(completeLabour(data, { startAt: NOW, birthAt }, birthAt)),
+    ).rejects.toThrow();
+    const reloaded = await new Repository(storage).load(defaults, birthAt);
+    expect(reloaded).toMatchObject({
+      hasCorruption: false,
+      data: { contractions: labourData.contractions },
+    });
+  },
+);
 
 test('clear removes every key, quarantined text included', async () => {
   const { storage } = await loadWithText('albora:labours', 'x');
@@ -89,9 +114,19 @@ test('clear removes every key, quarantined text included', async () => {
 
 test('5,000 contractions and their command ids stay under the 2 MB limit of an Android entry', () => {
   const createUuid = (index: number) => String(index).padStart(36, '0');
-  const record = { ...labourData.contractions[1]!, labourId: createUuid(0), durationSec: 600, intensity: null };
-  const contractions = Array.from({ length: STORED_CONTRACTION_LIMIT }, (_, index) => ({ ...record, id: createUuid(index) }));
-  const appliedCommandIds = Array.from({ length: 2 * STORED_CONTRACTION_LIMIT }, (_, index) => createUuid(index));
+  const record = {
+    ...labourData.contractions[1]!,
+    labourId: createUuid(0),
+    durationSec: 600,
+    intensity: null,
+  };
+  const contractions = Array.from({ length: STORED_CONTRACTION_LIMIT }, (_, index) => ({
+    ...record,
+    id: createUuid(index),
+  }));
+  const appliedCommandIds = Array.from({ length: 2 * STORED_CONTRACTION_LIMIT }, (_, index) =>
+    createUuid(index),
+  );
   const text = encodeDocument('contractions', { ...labourData, contractions, appliedCommandIds });
   expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
 });
@@ -107,7 +142,8 @@ test('any damage to one document loads as consistent data', async () => {
     fc.asyncProperty(damageArbitrary, async ({ name, index, removedLength, insertedText }) => {
       const text = encodeDocument(name, labourData);
       const cutIndex = index % text.length;
-      const damagedText = text.slice(0, cutIndex) + insertedText + text.slice(cutIndex + removedLength);
+      const damagedText =
+        text.slice(0, cutIndex) + insertedText + text.slice(cutIndex + removedLength);
       expectConsistentLog((await loadWithText(getStorageKey(name), damagedText)).data);
     }),
     { numRuns: 1500 },
@@ -116,10 +152,17 @@ test('any damage to one document loads as consistent data', async () => {
 
 test('any JSON in place of the records loads as consistent data', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...COLLECTION_NAMES), fc.jsonValue(), async (name, records) => {
-      const { data } = await loadWithText(getStorageKey(name), JSON.stringify({ version: 1, records }));
-      expectConsistentLog(data);
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(...COLLECTION_NAMES),
+      fc.jsonValue(),
+      async (name, records) => {
+        const { data } = await loadWithText(
+          getStorageKey(name),
+          JSON.stringify({ version: 1, records }),
+        );
+        expectConsistentLog(data);
+      },
+    ),
     { numRuns: 300 },
   );
 });

@@ -29,12 +29,22 @@ test.each(ACCENTS)('button text has 4.5:1 contrast on %s', (name) => {
   expect(getContrast(colors.textOnAccent, colors[name])).toBeGreaterThanOrEqual(MIN_CONTRAST);
 });
 
-test.each(ACCENTS)('text has 4.5:1 contrast on a card tinted %s and at the centre of its glow', (name) => {
-  const backgrounds = [getTintColor(colors[name]), mixColor(colors[name], GLOW_OPACITY, colors.pageMiddle)];
-  const contrasts = backgrounds.flatMap((background) => [...TEXT_COLORS, name].map((text) => getContrast(colors[text], background)));
-  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
-});
+test.each(ACCENTS)(
+  'text has 4.5:1 contrast on a card tinted %s and at the centre of its glow',
+  (name) => {
+    const backgrounds = [
+      getTintColor(colors[name]),
+      mixColor(colors[name], GLOW_OPACITY, colors.pageMiddle),
+    ];
+    const contrasts = backgrounds.flatMap((background) =>
+      [...TEXT_COLORS, name].map((text) => getContrast(colors[text], background)),
+    );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  },
+);
 
 test('no text style is smaller than 13 pt', () => {
-  expect(Math.min(...Object.values(textVariants).map(({ fontSize }) => fontSize))).toBeGreaterThanOrEqual(13);
+  expect(
+    Math.min(...Object.values(textVariants).map(({ fontSize }) => fontSize)),
+  ).toBeGreaterThanOrEqual(13);
 });

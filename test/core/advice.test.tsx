@@ -1,7 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Fakes } from '../../dev/createFakes';
-import { addContraction, addSeries, createOnboardedData, SAMPLE_HOSPITAL } from '../../dev/scenarios/builders';
+import {
+  addContraction,
+  addSeries,
+  createOnboardedData,
+  SAMPLE_HOSPITAL,
+} from '../../dev/scenarios/builders';
 import { NOW } from '../constants';
 import { readStoredData } from '../readStoredData';
 import { relaunchApp, renderApp, settle, suspendApp } from '../renderApp';
@@ -25,7 +30,12 @@ function countFiveOneOneAlerts(fakes: Fakes): number {
 
 function createLabour(count: number, profile = {}) {
   const data = { ...createOnboardedData(profile), hospital: SAMPLE_HOSPITAL };
-  return addSeries(data, { count, intervalSec: 240, durationSec: 65, lastStartAt: NOW - 2 * MINUTE_MS });
+  return addSeries(data, {
+    count,
+    intervalSec: 240,
+    durationSec: 65,
+    lastStartAt: NOW - 2 * MINUTE_MS,
+  });
 }
 
 test('acceptance 3: six 60 s contractions 4 min apart are Active, with the baby expected in 3 to 7 h', async () => {
@@ -75,7 +85,10 @@ test('pressing a notification shows Home', async () => {
 });
 
 test('"I stopped it late" opens the editor of the long contraction', async () => {
-  const data = addContraction(createOnboardedData(), { startAt: NOW - 3 * MINUTE_MS, durationSec: 150 });
+  const data = addContraction(createOnboardedData(), {
+    startAt: NOW - 3 * MINUTE_MS,
+    durationSec: 150,
+  });
   await renderApp({ data });
   await press('I stopped it late');
   expect(screen).toHavePathname(`/contraction/${data.contractions[0]?.id}`);
@@ -89,7 +102,11 @@ test('before 37 weeks the estimate says to call instead of giving times', async 
 test('the estimate screen itemises the score', async () => {
   await renderApp({ data: createLabour(6) });
   await press(/^Baby expected/);
-  expect(screen.getAllByText(/^\+\d+$/).map(({ props }) => props.children)).toEqual(['+20', '+30', '+15']);
+  expect(screen.getAllByText(/^\+\d+$/).map(({ props }) => props.children)).toEqual([
+    '+20',
+    '+30',
+    '+15',
+  ]);
 });
 
 test('green waters raise the urgent alert', async () => {

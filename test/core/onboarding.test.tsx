@@ -35,10 +35,13 @@ test('choosing a language translates the welcome screen', async () => {
   expect(screen.getByRole('button', { name: 'Vorbereiten' })).toBeOnTheScreen();
 });
 
-test.each(['/history', '/setup/first-baby'])('a link to %s cannot bypass the notice', async (url) => {
-  await renderFirstLaunch({ url });
-  expect(screen).toHavePathname('/welcome');
-});
+test.each(['/history', '/setup/first-baby'])(
+  'a link to %s cannot bypass the notice',
+  async (url) => {
+    await renderFirstLaunch({ url });
+    expect(screen).toHavePathname('/welcome');
+  },
+);
 
 test('the short path reaches a running timer in 4 taps', async () => {
   await renderFirstLaunch();
@@ -82,7 +85,13 @@ test('the full path stores every answer and ends on Home', async () => {
   expect(screen.getByTestId('start-contraction')).toBeOnTheScreen();
   expect(fakes.notifier.permissionStatus).toBe('granted');
   expect(await readStoredData(fakes.storage)).toMatchObject({
-    profile: { firstBaby: false, previousBirths: 2, dueDate: '2027-01-20', disclaimerAcceptedAt: NOW, isSetupComplete: true },
+    profile: {
+      firstBaby: false,
+      previousBirths: 2,
+      dueDate: '2027-01-20',
+      disclaimerAcceptedAt: NOW,
+      isSetupComplete: true,
+    },
     pastBirths: [{ hours: 7.5, startAt: null, birthAt: null }],
   });
 });

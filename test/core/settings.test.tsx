@@ -7,7 +7,10 @@ import { readStoredData } from '../readStoredData';
 import { advanceTime, renderApp } from '../renderApp';
 import { press, typeText } from '../userActions';
 
-const labourData = addSeries({ ...createOnboardedData(), hospital: SAMPLE_HOSPITAL }, { count: 5, intervalSec: 240, durationSec: 60, lastStartAt: NOW - 2 * MINUTE_MS });
+const labourData = addSeries(
+  { ...createOnboardedData(), hospital: SAMPLE_HOSPITAL },
+  { count: 5, intervalSec: 240, durationSec: 60, lastStartAt: NOW - 2 * MINUTE_MS },
+);
 const SAMPLE_TEXT = /^Tap Start when/;
 
 test('acceptance 11: Delete all data returns to onboarding with no records', async () => {
@@ -35,7 +38,10 @@ test('the text size override reaches 200%', async () => {
   expect(screen.getByRole('button', { name: 'Increase Text size' })).toBeDisabled();
 });
 
-test.each([[1.5, 24], [3.1, 32]])('a system font scale of %d gives %i pt body text', async (fontScale, fontSize) => {
+test.each([
+  [1.5, 24],
+  [3.1, 32],
+])('a system font scale of %d gives %i pt body text', async (fontScale, fontSize) => {
   const window = Dimensions.get('window');
   Dimensions.set({ window: { ...window, fontScale } });
   await renderApp({ url: '/settings/text-size' });

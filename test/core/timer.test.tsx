@@ -71,7 +71,9 @@ test('"Still going?" is shown and notified at 5 min', async () => {
   await press('Start contraction');
   await advanceTime(5 * MINUTE_MS + 10);
   expect(screen.getByText('Still going?')).toBeOnTheScreen();
-  expect(fakes.notifier.getDelivered()).toMatchObject([{ title: 'Still going?', at: NOW + 5 * MINUTE_MS }]);
+  expect(fakes.notifier.getDelivered()).toMatchObject([
+    { title: 'Still going?', at: NOW + 5 * MINUTE_MS },
+  ]);
 });
 
 test('a Stop cancels the "Still going?" notification', async () => {
@@ -114,7 +116,10 @@ test('fault 3: a timer forgotten for 26 h is flagged, left out of averages, and 
   expect(screen.getByRole('button', { name: 'Correct its length' })).toBeOnTheScreen();
   await timeContraction(40);
   expect(screen.getByLabelText('Average length: 40 seconds')).toBeOnTheScreen();
-  expect(await readContractions(fakes)).toMatchObject([{ durationSec: 600, isDurationUnreliable: true }, { durationSec: 40 }]);
+  expect(await readContractions(fakes)).toMatchObject([
+    { durationSec: 600, isDurationUnreliable: true },
+    { durationSec: 40 },
+  ]);
 });
 
 test('the mini timer bar times a contraction on another screen', async () => {
@@ -145,5 +150,8 @@ test('after 2 h without a contraction, "They stopped" cancels the labour', async
   const fakes = await renderApp({ data: createRatedLabour(3) });
   await suspendApp(fakes, 2 * HOUR_MS);
   await press('They stopped');
-  expect(await readStoredData(fakes.storage)).toMatchObject({ labours: [{ status: 'cancelled' }], pastBirths: [] });
+  expect(await readStoredData(fakes.storage)).toMatchObject({
+    labours: [{ status: 'cancelled' }],
+    pastBirths: [],
+  });
 });

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { INTENSITY_RANGE } from '@/domain/contractions';
+import { INTENSITY_RANGE, MAX_DURATION_MS } from '@/domain/contractions';
 import {
   ALERT_TYPES,
   PHASES,
@@ -39,6 +39,11 @@ export const contractionSchema = createRecordSchema<Contraction>({
   intensity: Joi.number().integer().min(INTENSITY_RANGE.min).max(INTENSITY_RANGE.max).allow(null),
   source: Joi.valid(...SOURCES),
   isDurationUnreliable: Joi.boolean(),
+}).custom((contraction: Contraction, helpers) => {
+  const durationMs = (contraction.endAt ?? contraction.startAt) - contraction.startAt;
+  return durationMs < 0 || durationMs > MAX_DURATION_MS
+    ? helpers.error('any.invalid')
+    : contraction;
 });
 
 export const predictionSchema = createRecordSchema<Prediction>({
