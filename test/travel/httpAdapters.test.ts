@@ -1,0 +1,3 @@
+import { describeAdapters } from './describeAdapters';
+
+describeAdapters('http');
