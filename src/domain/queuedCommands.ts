@@ -35,38 +35,48 @@ export function applyQueuedCommands(
   commands: readonly DeliveredCommand[],
 ): QueueResult {
   const pending = getPendingCommands(data, commands);
-  const unprocessedIndex = pending.findIndex(({ isProcessed }) => !isProcessed);
-  const splitIndex = unprocessedIndex === -1 ? pending.length : unprocessedIndex;
-  const remaining = pending.slice(splitIndex);
-  const head = applyCommands(data, pending.slice(0, splitIndex));
-  const tail = applyCommands(head.data, remaining);
-  // A late command can move an alert to another Stop, so the posted alerts are recomputed without it.
-  const posted = applyCommands(
-    head.data,
-    remaining.filter(({ isProcessed }) => isProcessed),
+  const { raisedAlerts, ...result } = applyCommands(data, pending);
+  const hasLateCommand = pending.some(
+    ({ isProcessed }, index) => !isProcessed && pending[index + 1]?.isProcessed,
   );
-  return {
-    data: tail.data,
-    outcomes: new Map([...head.outcomes, ...tail.outcomes]),
-    alertTypes: [...new Set(tail.alertTypes)].filter(
-      (type) => countAlerts(tail, type) > countAlerts(posted, type),
-    ),
-  };
+  const alertTypes = hasLateCommand
+    ? getAlertsAddedByLateCommands(data, pending)
+    : raisedAlerts.filter(({ isPosted }) => !isPosted).map(({ type }) => type);
+  return { ...result, alertTypes: [...new Set(alertTypes)] };
 }
 
-function applyCommands(initialData: AppData, commands: readonly Command[]): QueueResult {
-  const result: QueueResult = { data: initialData, outcomes: new Map(), alertTypes: [] };
+function applyCommands(initialData: AppData, commands: readonly DeliveredCommand[]) {
+  const outcomes = new Map<string, CommandOutcome>();
+  const raisedAlerts: { type: NotifiedAlertType; isPosted: boolean }[] = [];
+  let data = initialData;
   for (const command of commands) {
-    if (result.outcomes.has(command.id)) continue;
-    const currentData = reopenOverdueContraction(result.data, command.issuedAt);
-    const { data, outcome, alertTypes } = applyCommand(currentData, command);
-    result.data = data;
-    result.outcomes.set(command.id, outcome);
-    result.alertTypes.push(...alertTypes);
+    if (outcomes.has(command.id)) continue;
+    const result = applyCommand(reopenOverdueContraction(data, command.issuedAt), command);
+    data = result.data;
+    outcomes.set(command.id, result.outcome);
+    result.alertTypes.forEach((type) => raisedAlerts.push({ type, isPosted: command.isProcessed }));
   }
-  return result;
+  return { data, outcomes, raisedAlerts };
 }
 
-function countAlerts({ alertTypes }: QueueResult, type: NotifiedAlertType): number {
-  return alertTypes.filter((candidate) => candidate === type).length;
+/**
+ * A late contraction can move an alert to a Stop that is already processed, or away from one, so the
+ * alerts of the whole queue are compared with those of its processed part.
+ */
+function getAlertsAddedByLateCommands(data: AppData, pending: readonly DeliveredCommand[]) {
+  const getAlertTypes = (commands: readonly DeliveredCommand[]) =>
+    applyCommands(data, removeUnmatchedStarts(commands)).raisedAlerts.map(({ type }) => type);
+  const allTypes = getAlertTypes(pending);
+  const postedTypes = getAlertTypes(pending.filter(({ isProcessed }) => isProcessed));
+  const countAlerts = (types: NotifiedAlertType[], type: NotifiedAlertType) =>
+    types.filter((candidate) => candidate === type).length;
+  return allTypes.filter((type) => countAlerts(allTypes, type) > countAlerts(postedTypes, type));
+}
+
+/** Until its stop arrives, a late start would merge with the next contraction into a long one. */
+function removeUnmatchedStarts(commands: readonly DeliveredCommand[]): DeliveredCommand[] {
+  return commands.filter(({ type, source }, index) => {
+    const next = commands[index + 1];
+    return !(type === 'start' && next?.type === 'start' && next.source !== source);
+  });
 }
