@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sortAndLinkContractions } from '@/domain/contractions';
 import type { Contraction } from '@/domain/model';
 import { MINUTE_MS } from '@/domain/time';

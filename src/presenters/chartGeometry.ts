@@ -17,7 +17,8 @@ const MIN_SPAN_MS = 20 * MINUTE_MS;
 const INSET = 8;
 /** Contractions within one column are averaged, which bounds the length of every path. */
 const COLUMN_WIDTH = 3;
-const MAX_DOT_COUNT = 40;
+/** With less width than this per column, only a point outside the line has a dot. */
+const MIN_DOT_SPACING = 8;
 
 export interface TimeScale {
   startAt: number;
@@ -70,7 +71,8 @@ export function getChartGeometry(contractions: Contraction[], width: number): Ch
   const continuesLine = (index: number) =>
     columns[index]?.followsBreak === false && (columns[index - 1]?.intervalSec ?? null) !== null;
   const hasDot = (index: number) =>
-    columns.length <= MAX_DOT_COUNT || !(continuesLine(index) || continuesLine(index + 1));
+    columns.length * MIN_DOT_SPACING <= width ||
+    !(continuesLine(index) || continuesLine(index + 1));
 
   return {
     timeScale,

@@ -11,7 +11,7 @@ import { formatShortDate } from './formatShortDate';
 import { formatClockTime, formatDayAndTime } from './formatTime';
 
 const DAY_MIN = 24 * 60;
-const TICK_STEPS_MIN = [5, 10, 15, 20, 30, 60, 120, 180, 240, 360, 480, 720];
+const TICK_STEPS_MIN = [5, 10, 15, 20, 30, 60, 90, 120, 180, 240, 360, 480, 720];
 /** From this step on, the tick at midnight shows the date. */
 const DATED_STEP_MIN = 240;
 const TREND_SAMPLE_COUNT = 3;

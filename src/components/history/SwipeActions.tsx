@@ -24,7 +24,7 @@ function Buttons({ onEdit, onDelete }: Omit<SwipeActionsProps, 'isVisible'>) {
   return (
     <View style={styles.actions}>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         isPlain
         label={t('common.edit')}
         onPress={onEdit}

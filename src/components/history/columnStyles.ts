@@ -7,7 +7,7 @@ export const INTENSITY_COLUMN_WIDTH = 36;
 export const columnStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
   start: { flex: 1.25 },
-  duration: { flex: 1 },
+  duration: { flex: 1.1 },
   interval: { flex: 1.25 },
   intensity: { width: INTENSITY_COLUMN_WIDTH },
 });

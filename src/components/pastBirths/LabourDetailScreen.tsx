@@ -38,7 +38,9 @@ export function LabourDetailScreen({ labourId }: { labourId: string }) {
       title={formatDate(localizer, titleAt)}
       accent={pastBirth ? colors.running : colors.early}
       headerAction={
-        pastBirth && <IconButton icon="pencil" label={t('common.edit')} onPress={openEditor} />
+        pastBirth && (
+          <IconButton icon="create-outline" label={t('common.edit')} onPress={openEditor} />
+        )
       }
     >
       {labour.status === 'cancelled' && <ResumeAction labourId={labourId} />}
