@@ -16,7 +16,7 @@ import type { Contraction, Labour } from './model';
 import { removeById, upsertById } from './records';
 import { SECOND_MS } from './time';
 
-export const BACKDATE_MS = 10 * SECOND_MS;
+const BACKDATE_MS = 10 * SECOND_MS;
 
 /** An edited contraction, or a missed one when no stored contraction has `id`. */
 export interface ContractionEntry {

@@ -13,7 +13,7 @@ export interface BirthTimes {
   birthAt: number;
 }
 
-export type BirthTimesError = 'birthBeforeStart' | 'birthInFuture' | 'tooLong';
+type BirthTimesError = 'birthBeforeStart' | 'birthInFuture' | 'tooLong';
 
 export function validateBirthTimes(times: BirthTimes, now: number): BirthTimesError | null {
   if (times.birthAt > now) return 'birthInFuture';

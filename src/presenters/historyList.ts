@@ -5,7 +5,7 @@ import type { Localizer } from '@/i18n/localizer';
 import { formatSpokenDuration } from './formatDuration';
 import { formatDayAndTime } from './formatTime';
 
-export interface DaySection {
+interface DaySection {
   key: string;
   dayStartAt: number;
   data: Contraction[];
