@@ -1,0 +1,1 @@
+export { DryRunScreen as default } from '@/components/shortcuts/DryRunScreen';

@@ -1,0 +1,1 @@
+export { LockScreenSetupScreen as default } from '@/components/lockScreen/LockScreenSetupScreen';

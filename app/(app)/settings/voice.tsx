@@ -1,0 +1,1 @@
+export { VoiceShortcutsScreen as default } from '@/components/shortcuts/VoiceShortcutsScreen';
