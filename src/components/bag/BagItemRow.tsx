@@ -18,7 +18,8 @@ interface BagItemRowProps {
   isLast: boolean;
   /** Shows the move, rename and delete buttons of a custom item. */
   isEditing: boolean;
-  onEditingChange(id: string | null): void;
+  onStartEditing(item: BagItem, index: number): void;
+  onStopEditing(): void;
 }
 
 export const BagItemRow = memo(function BagItemRow({
@@ -26,7 +27,8 @@ export const BagItemRow = memo(function BagItemRow({
   index,
   isLast,
   isEditing,
-  onEditingChange,
+  onStartEditing,
+  onStopEditing,
 }: BagItemRowProps) {
   const runtime = useRuntime();
   const { t } = useLocalizer();
@@ -66,11 +68,11 @@ export const BagItemRow = memo(function BagItemRow({
         {!item.builtIn && (
           <IconButton
             isPlain
-            icon={isEditing ? 'close' : 'ellipsis-horizontal'}
+            icon={isEditing ? 'chevron-up' : 'ellipsis-horizontal'}
             color={colors.textSecondary}
             label={t('bag.editItem', { label })}
             aria-expanded={isEditing}
-            onPress={() => onEditingChange(isEditing ? null : item.id)}
+            onPress={() => (isEditing ? onStopEditing() : onStartEditing(item, index))}
           />
         )}
       </View>

@@ -1,10 +1,17 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Banners } from '@/components/layout/Banners';
 import { screenStyles } from '@/components/layout/Screen';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { Button } from '@/components/ui/Button';
-import { BAG_GROUPS, getBagProgress, getGroupItems, isAtCustomItemLimit } from '@/domain/bag';
+import {
+  BAG_GROUPS,
+  getBagProgress,
+  getGroupItems,
+  isAtCustomItemLimit,
+  type BagGroup,
+  type BagItem,
+} from '@/domain/bag';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -22,7 +29,18 @@ export function BagScreen() {
   const runtime = useRuntime();
   const { t } = useLocalizer();
   const bagItems = useAppState((state) => state.data.bagItems);
+  const listRef = useRef<SectionList<BagItem, { key: BagGroup }>>(null);
   const [editingId, setEditingId] = useState<string | null>(null);
+  const stopEditing = useCallback(() => setEditingId(null), []);
+  const startEditing = useCallback(({ id, group }: BagItem, index: number) => {
+    setEditingId(id);
+    // The buttons open under the row, which may be the last visible one. Index 0 is the header.
+    listRef.current?.scrollToLocation({
+      sectionIndex: BAG_GROUPS.indexOf(group),
+      itemIndex: index + 1,
+      viewPosition: 0.4,
+    });
+  }, []);
   const progress = getBagProgress(bagItems);
   const isAllPacked = progress.packedCount === progress.totalCount;
   const isAtLimit = isAtCustomItemLimit(bagItems);
@@ -34,7 +52,10 @@ export function BagScreen() {
       isScrollable={false}
     >
       <SectionList
+        ref={listRef}
         sections={sections}
+        // A row that is not measured yet stays where it is; without a handler the list throws.
+        onScrollToIndexFailed={() => {}}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={7}
         stickySectionHeadersEnabled={false}
@@ -55,7 +76,8 @@ export function BagScreen() {
             index={index}
             isLast={index === section.data.length - 1}
             isEditing={item.id === editingId}
-            onEditingChange={setEditingId}
+            onStartEditing={startEditing}
+            onStopEditing={stopEditing}
           />
         )}
         ListFooterComponent={

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useIsStacked } from '@/hooks/useTextScale';
+import { useTextScale } from '@/hooks/useTextScale';
 import { colors, spacing } from '@/theme/tokens';
+
+/** From this text scale on, the number moves above the text to leave it the full width. */
+const STACKED_TEXT_SCALE = 1.4;
 
 interface BirthStepProps {
   position: number;
@@ -10,7 +13,7 @@ interface BirthStepProps {
 }
 
 export function BirthStep({ position, title, body }: BirthStepProps) {
-  const isStacked = useIsStacked();
+  const isStacked = useTextScale() >= STACKED_TEXT_SCALE;
   return (
     <View accessible style={[styles.step, !isStacked && styles.row]}>
       <Text variant="heading" color={colors.running} style={styles.position}>

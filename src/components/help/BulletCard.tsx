@@ -8,13 +8,14 @@ interface BulletCardProps {
   title: string;
   items: string[];
   tint?: string;
-  /** Actions, shown under the list. */
+  /** An action, shown first so that a long list cannot push it off screen. */
   children?: ReactNode;
 }
 
 export function BulletCard({ title, items, tint, children }: BulletCardProps) {
   return (
     <Card tint={tint} style={styles.card}>
+      {children}
       <Text variant="overline" role="heading" color={tint}>
         {title}
       </Text>
@@ -28,7 +29,6 @@ export function BulletCard({ title, items, tint, children }: BulletCardProps) {
           </View>
         ))}
       </View>
-      {children}
     </Card>
   );
 }

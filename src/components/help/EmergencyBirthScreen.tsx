@@ -7,8 +7,7 @@ import { colors } from '@/theme/tokens';
 import { BirthStep } from './BirthStep';
 import { EmergencyCallButton } from './EmergencyCallButton';
 
-const STEPS = [
-  'call',
+const STEPS_AFTER_CALL = [
   'prepare',
   'position',
   'support',
@@ -28,6 +27,13 @@ export function EmergencyBirthScreen() {
       footer={<EmergencyCallButton />}
     >
       <KeepAwake />
+      <ListGroup>
+        <BirthStep
+          position={1}
+          title={t('help.birth.steps.call.title')}
+          body={t('help.birth.steps.call.body')}
+        />
+      </ListGroup>
       <Notice
         icon="warning"
         color={colors.red}
@@ -35,10 +41,10 @@ export function EmergencyBirthScreen() {
         message={t('help.birth.cordFirst.body')}
       />
       <ListGroup>
-        {STEPS.map((step, index) => (
+        {STEPS_AFTER_CALL.map((step, index) => (
           <BirthStep
             key={step}
-            position={index + 1}
+            position={index + 2}
             title={t(`help.birth.steps.${step}.title`)}
             body={t(`help.birth.steps.${step}.body`)}
           />

@@ -3,8 +3,10 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useIsStacked } from '@/hooks/useTextScale';
 import { colors } from '@/theme/tokens';
 import { BulletCard } from './BulletCard';
+import { CallUnitButton } from './CallUnitButton';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { MidwifeReportCard } from './MidwifeReportCard';
 import { useEmergencyNumber } from './useEmergencyNumber';
@@ -14,16 +16,20 @@ const AMBULANCE_SIGNS = ['pushing', 'cord', 'bleeding', 'pain', 'collapse', 'bre
 export function HelpScreen() {
   const { t } = useLocalizer();
   const { phoneNumber, origin } = useEmergencyNumber();
-  // A long report or large text pushes the ambulance card off screen, so the header repeats its call.
+  // On a small screen or with large text the cards run far below the fold, so both calls come first.
+  const isStacked = useIsStacked();
+  const callUnitButton = <CallUnitButton accent={colors.early} variant="filled" />;
   return (
-    <DetailScreen title={t('help.title')} headerAction={<EmergencyCallButton isCompact />}>
-      <MidwifeReportCard />
+    <DetailScreen title={t('help.title')}>
+      {isStacked && callUnitButton}
+      {isStacked && <EmergencyCallButton />}
+      <MidwifeReportCard>{!isStacked && callUnitButton}</MidwifeReportCard>
       <BulletCard
         tint={colors.red}
         title={t('help.ambulance.title')}
         items={AMBULANCE_SIGNS.map((sign) => t(`help.ambulance.signs.${sign}`))}
       >
-        <EmergencyCallButton />
+        {!isStacked && <EmergencyCallButton />}
       </BulletCard>
       <ListGroup>
         <ListRow

@@ -1,13 +1,13 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { formatMidwifeReport } from '@/presenters/midwifeReport';
-import { colors, spacing } from '@/theme/tokens';
-import { CallUnitButton } from './CallUnitButton';
+import { spacing } from '@/theme/tokens';
 
-export function MidwifeReportCard() {
+export function MidwifeReportCard({ children }: { children: ReactNode }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const report = useAppState(({ data, summary, now }) =>
@@ -22,7 +22,7 @@ export function MidwifeReportCard() {
       <Text variant="subheading" selectable>
         {report}
       </Text>
-      <CallUnitButton accent={colors.early} variant="filled" />
+      {children}
       {hasLabour && (
         <Text variant="caption" isCentered>
           {t('help.call.timingContinues')}

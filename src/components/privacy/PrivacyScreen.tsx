@@ -3,40 +3,41 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Services } from '@/services/services';
 import { colors } from '@/theme/tokens';
 
-const SECTIONS = [
-  {
-    key: 'sent',
-    color: colors.amber,
-    topics: [
-      { key: 'search', icon: 'search' },
-      { key: 'weather', icon: 'rainy' },
-      { key: 'address', icon: 'globe' },
-    ],
-  },
-  {
-    key: 'handedOver',
-    color: colors.early,
-    topics: [
-      { key: 'directions', icon: 'navigate' },
-      { key: 'watch', icon: 'watch' },
-      { key: 'assistant', icon: 'chatbubble-ellipses' },
-    ],
-  },
-  {
-    key: 'kept',
-    color: colors.green,
-    topics: [
-      { key: 'handsFree', icon: 'mic' },
-      { key: 'backup', icon: 'cloud-offline' },
-      { key: 'deletion', icon: 'trash' },
-    ],
-  },
-] as const;
+const TOPIC_ICONS = {
+  search: 'search',
+  weather: 'rainy',
+  address: 'globe',
+  nothing: 'airplane',
+  directions: 'navigate',
+  watch: 'watch',
+  assistant: 'chatbubble-ellipses',
+  handsFree: 'mic',
+  backup: 'cloud-offline',
+  deletion: 'trash',
+} as const;
+
+type Topic = keyof typeof TOPIC_ICONS;
+
+/** Lists only the services that this build is configured to contact. */
+function getSentTopics({ hospitalSearch, weatherSource }: Services): Topic[] {
+  const topics: Topic[] = [];
+  if (hospitalSearch.isConfigured) topics.push('search');
+  if (weatherSource.isConfigured) topics.push('weather');
+  return topics.length > 0 ? [...topics, 'address'] : ['nothing'];
+}
 
 export function PrivacyScreen() {
+  const { services } = useRuntime();
   const { t } = useLocalizer();
+  const sections = [
+    { key: 'sent', color: colors.amber, topics: getSentTopics(services) },
+    { key: 'handedOver', color: colors.early, topics: ['directions', 'watch', 'assistant'] },
+    { key: 'kept', color: colors.green, topics: ['handsFree', 'backup', 'deletion'] },
+  ] as const;
   return (
     <DetailScreen title={t('privacy.title')} accent={colors.green} glowY={0.2}>
       <EmptyState
@@ -45,15 +46,15 @@ export function PrivacyScreen() {
         title={t('privacy.headline')}
         body={t('privacy.summary')}
       />
-      {SECTIONS.map(({ key, color, topics }) => (
+      {sections.map(({ key, color, topics }) => (
         <ListGroup key={key} title={t(`privacy.sections.${key}`)}>
           {topics.map((topic) => (
             <ListRow
-              key={topic.key}
-              icon={topic.icon}
+              key={topic}
+              icon={TOPIC_ICONS[topic]}
               color={color}
-              title={t(`privacy.topics.${topic.key}.title`)}
-              subtitle={t(`privacy.topics.${topic.key}.body`)}
+              title={t(`privacy.topics.${topic}.title`)}
+              subtitle={t(`privacy.topics.${topic}.body`)}
             />
           ))}
         </ListGroup>
