@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LANGUAGES, type Language } from '@/domain/model';
-import { getMessages } from './translator';
+import { getMessageMap } from '../../test/getMessageMap';
 
 const SOURCE_DIRECTORIES = ['app', 'src', 'plugins'];
 const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
@@ -9,17 +9,6 @@ const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
 /** Words that are rightly the same as in English. */
 const SHARED_WORDS: Record<Exclude<Language, 'en'>, string[]> = { es: [], fr: [], de: [], pt: [] };
 const UNIVERSAL_WORDS = ['albora', 'siri', 'min', 'apple', 'watch'];
-
-function flattenMessages(node: unknown, path: string[] = []): [string, string][] {
-  if (typeof node === 'string') return [[path.join('.'), node]];
-  return Object.entries(node as object).flatMap(([key, child]) =>
-    flattenMessages(child, [...path, key]),
-  );
-}
-
-function getMessageMap(language: Language): Map<string, string> {
-  return new Map(flattenMessages(getMessages(language)));
-}
 
 function getPlaceholders(text = ''): string[] {
   return (text.match(/\{\{.+?\}\}|\$\{.+?\}/g) ?? []).sort();

@@ -18,6 +18,7 @@ export function NoticeScreen() {
     <StepScreen
       step={1}
       path={path}
+      icon="shield-checkmark-outline"
       title={t('onboarding.notice.title')}
       footer={<Button label={t('onboarding.notice.accept')} onPress={accept} />}
     >

@@ -36,8 +36,13 @@ export function NotificationStepScreen() {
     <Button label={t('common.continue')} onPress={openNextStep} />
   );
   return (
-    <StepScreen step={3} title={t('onboarding.notifications.title')} footer={footer}>
-      <Text>{t('onboarding.notifications.body')}</Text>
+    <StepScreen
+      step={3}
+      icon="notifications-outline"
+      title={t('onboarding.notifications.title')}
+      footer={footer}
+    >
+      <Text isCentered>{t('onboarding.notifications.body')}</Text>
       <ListGroup>
         {PURPOSES.map(({ name, icon, color }) => (
           <ListRow

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { withAlpha } from '@/theme/color';
-import { colors, radii, spacing } from '@/theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { colors, spacing } from '@/theme/tokens';
+import type { IconName } from './Icon';
+import { IconHalo } from './IconHalo';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,11 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, body, color = colors.early, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <View style={[styles.ring, { backgroundColor: withAlpha(color, 0.08) }]}>
-        <View style={[styles.ring, { backgroundColor: withAlpha(color, 0.14) }]}>
-          <Icon name={icon} size={34} color={color} />
-        </View>
-      </View>
+      <IconHalo name={icon} color={color} />
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
@@ -39,5 +35,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
-  ring: { alignSelf: 'center', padding: spacing.lg, borderRadius: radii.pill },
 });
