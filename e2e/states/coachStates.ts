@@ -49,6 +49,15 @@ export const COACH_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'breathe-between-contractions',
+    scenario: 'early',
+    path: '/breathe',
+    async prepare(page, t) {
+      await startGuide(page, t);
+      await page.getByRole('tab', { name: t('common.tabs.index') }).click();
+    },
+  },
+  {
     name: 'breathe-along',
     scenario: 'running',
     prepare: (page, t) => pressButton(page, t('breathing.along')),

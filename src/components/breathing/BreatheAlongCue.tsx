@@ -7,25 +7,31 @@ import { colors, spacing } from '@/theme/tokens';
 import { BreathingCircle } from './BreathingCircle';
 import { useBreathingSpan } from './useBreathingSpan';
 
-const CIRCLE_SIZE = 80;
-
-/** A compact pacer while the guide runs, and `children` otherwise. */
-export function BreatheAlongCue({ children }: { children: ReactNode }) {
-  const isFocused = useIsFocused();
-  const startedAt = useAppState((state) => state.breathing.startedAt);
-  return startedAt !== null && isFocused ? <Pacer startedAt={startedAt} /> : children;
+interface BreatheAlongCueProps {
+  /** One row high and aligned to the left, for use in a card. */
+  isCompact?: boolean;
+  children?: ReactNode;
 }
 
-function Pacer({ startedAt }: { startedAt: number }) {
+/** A small pacer while the guide runs, and `children` otherwise. */
+export function BreatheAlongCue({ isCompact = false, children }: BreatheAlongCueProps) {
+  const isFocused = useIsFocused();
+  const startedAt = useAppState((state) => state.breathing.startedAt);
+  if (startedAt === null || !isFocused) return children;
+  return <Pacer startedAt={startedAt} isCompact={isCompact} />;
+}
+
+function Pacer({ startedAt, isCompact }: { startedAt: number; isCompact: boolean }) {
   const { span, cue, remainingSec } = useBreathingSpan(startedAt);
+  const variant = isCompact ? 'subheading' : 'heading';
   return (
-    <View accessible style={styles.pacer}>
-      <BreathingCircle size={CIRCLE_SIZE} span={span}>
-        <Text variant="heading" color={colors.green} maxScale={1.2}>
+    <View accessible style={[styles.pacer, !isCompact && styles.centred]}>
+      <BreathingCircle size={isCompact ? 48 : 80} span={span}>
+        <Text variant={variant} color={colors.green} maxScale={1.2}>
           {remainingSec}
         </Text>
       </BreathingCircle>
-      <Text variant="heading" maxScale={1.2} style={styles.cue}>
+      <Text variant={variant} maxScale={1.2} style={styles.cue}>
         {cue}
       </Text>
     </View>
@@ -33,7 +39,8 @@ function Pacer({ startedAt }: { startedAt: number }) {
 }
 
 const styles = StyleSheet.create({
-  pacer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  pacer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  centred: { justifyContent: 'center' },
   // Fits the longest cue, so that the circle stays still when the text changes.
-  cue: { minWidth: 170 },
+  cue: { minWidth: 145 },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { BreathingCard } from '@/components/breathing/BreathingCard';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -9,24 +10,30 @@ import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { colors, spacing } from '@/theme/tokens';
 
-/** Home's tip between contractions. It opens Coach, which shows the same tip in full. */
+/** Home's coaching: a running breathing guide, and the tip, which opens in full on Coach. */
 export function TipCard() {
   const { t } = useLocalizer();
   const accent = usePhaseAccent();
   const tip = useAppState(({ summary, now }) => getRestingTip(summary, now));
+  const hasBreathingCard = useAppState(
+    ({ breathing, summary }) => breathing.startedAt !== null && !summary.running,
+  );
   const title = t(`tips.${tip.id}.title`);
   return (
-    <PressableCard
-      label={t('coach.tipLabel', { title })}
-      onPress={() => router.navigate('/coach')}
-      style={styles.card}
-    >
-      <Icon name="sparkles" color={accent} />
-      <Text variant="label" color={colors.textSecondary} style={styles.title}>
-        {title}
-      </Text>
-      <Icon name="chevron-forward" size={16} color={colors.textMuted} />
-    </PressableCard>
+    <>
+      {hasBreathingCard && <BreathingCard />}
+      <PressableCard
+        label={t('coach.tipLabel', { title })}
+        onPress={() => router.navigate('/coach')}
+        style={styles.card}
+      >
+        <Icon name="sparkles" color={accent} />
+        <Text variant="label" color={colors.textSecondary} style={styles.title}>
+          {title}
+        </Text>
+        <Icon name="chevron-forward" size={16} color={colors.textMuted} />
+      </PressableCard>
+    </>
   );
 }
 
