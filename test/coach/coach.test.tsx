@@ -64,9 +64,9 @@ describe('reminders', () => {
 
   it('shows a dismissible banner when permission is denied', async () => {
     await suspendApp(await renderLabour('/', 'denied'), 21 * MINUTE_MS);
-    expect(screen.getByText('Offer her a sip if she’s thirsty.')).toBeOnTheScreen();
+    expect(screen.getByText('Only if she’s thirsty. A little is enough.')).toBeOnTheScreen();
     await press('Dismiss');
-    expect(screen.queryByText('Offer her a sip if she’s thirsty.')).toBeNull();
+    expect(screen.queryByText('Only if she’s thirsty. A little is enough.')).toBeNull();
   });
 });
 

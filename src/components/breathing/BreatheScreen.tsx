@@ -9,6 +9,7 @@ import { BREATHING_PATTERNS } from '@/domain/breathing';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useIsStacked } from '@/hooks/useTextScale';
 import { changeBreathingSettings } from '@/store/breathing/breathingActions';
 import { colors, sizes } from '@/theme/tokens';
 import { BreathingGuide } from './BreathingGuide';
@@ -17,21 +18,26 @@ import { useBreathingButton } from './useBreathingButton';
 export function BreatheScreen() {
   const { t } = useLocalizer();
   const runtime = useRuntime();
+  const isStacked = useIsStacked();
   const { pattern, hasHaptics, hasSpokenCues } = useAppState(({ data }) => data.breathingSettings);
   const { isRunning, onPress } = useBreathingButton();
+  // When space is short this follows the button, so that the button and circle show together.
+  const patternControl = (
+    <SegmentedControl
+      label={t('breathing.patternLabel')}
+      options={BREATHING_PATTERNS.map((value) => ({
+        value,
+        label: t(`breathing.pattern.${value}`),
+      }))}
+      value={pattern}
+      accent={colors.green}
+      onChange={(value) => changeBreathingSettings(runtime, { pattern: value })}
+    />
+  );
   return (
     <TabScreen title={t('common.tabs.breathe')} accent={colors.green} glowY={0.38}>
       {isRunning && <KeepAwake />}
-      <SegmentedControl
-        label={t('breathing.patternLabel')}
-        options={BREATHING_PATTERNS.map((value) => ({
-          value,
-          label: t(`breathing.pattern.${value}`),
-        }))}
-        value={pattern}
-        accent={colors.green}
-        onChange={(value) => changeBreathingSettings(runtime, { pattern: value })}
-      />
+      {!isStacked && patternControl}
       <BreathingGuide />
       <Button
         variant={isRunning ? 'tinted' : 'filled'}
@@ -41,6 +47,7 @@ export function BreatheScreen() {
         onPress={onPress}
         style={styles.mainButton}
       />
+      {isStacked && patternControl}
       <Columns>
         <CueSwitch
           label={t('breathing.haptics')}

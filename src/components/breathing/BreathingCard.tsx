@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { colors } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 import { BreatheAlongCue } from './BreatheAlongCue';
 import { useBreathingButton } from './useBreathingButton';
 
@@ -21,6 +21,6 @@ export function BreathingCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 6 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   pacer: { flex: 1 },
 });

@@ -12,9 +12,10 @@ import { fonts } from '@/theme/typography';
 import { BreathingCircle } from './BreathingCircle';
 import { useBreathingSpan } from './useBreathingSpan';
 
+const MAX_STEP_SCALE = 1.3;
 const CIRCLE_SIZE = { min: 176, max: 300 } as const;
 /** What the rest of the Breathe tab takes at 100% text. */
-const RESERVED_HEIGHT = 570;
+const RESERVED_HEIGHT = 586;
 
 /** The Breathe tab's circle, with the pattern's steps under it. */
 export function BreathingGuide() {
@@ -56,11 +57,15 @@ function GuideLayout({ span, children }: { span: BreathingSpan | null; children:
       <BreathingCircle size={size} span={span}>
         {children}
       </BreathingCircle>
-      <Text variant="caption" isCentered>
+      <Text variant="caption" maxScale={MAX_STEP_SCALE} isCentered>
         {BREATHING_STEPS[pattern].map(({ phase, durationSec }, index) => (
           <Fragment key={phase}>
             {index > 0 && ' · '}
-            <Text variant="caption" style={phase === span?.phase && styles.currentStep}>
+            <Text
+              variant="caption"
+              maxScale={MAX_STEP_SCALE}
+              style={phase === span?.phase && styles.currentStep}
+            >
               {t(`breathing.step.${phase}`, { seconds: durationSec })}
             </Text>
           </Fragment>

@@ -7,7 +7,6 @@ import { REMINDER_INTERVAL_MIN, type Reminder } from '@/domain/reminders';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatHoursAndMinutes } from '@/presenters/formatDuration';
 import { changeReminder } from '@/store/reminders/reminderActions';
 import { spacing } from '@/theme/tokens';
 import { NotificationPrompt } from './NotificationPrompt';
@@ -45,7 +44,7 @@ function IntervalStepper({ reminder: { category, intervalMin } }: { reminder: Re
       <Stepper
         label={t('reminders.intervalLabel', { name: t(`reminders.category.${category}.title`) })}
         value={INTERVAL_OPTIONS_MIN.findIndex((option) => option >= intervalMin)}
-        valueText={formatHoursAndMinutes(t, intervalMin)}
+        valueText={t('format.minutes', { value: intervalMin })}
         min={0}
         max={INTERVAL_OPTIONS_MIN.length - 1}
         onChange={(index) =>

@@ -5,7 +5,6 @@ import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Localizer } from '@/i18n/localizer';
-import { formatHoursAndMinutes } from '@/presenters/formatDuration';
 import { formatClockTime } from '@/presenters/formatTime';
 import { changeReminder } from '@/store/reminders/reminderActions';
 import type { AppState } from '@/store/state';
@@ -30,7 +29,8 @@ export function ReminderSwitch({ reminder }: { reminder: Reminder }) {
 function getStatusText(localizer: Localizer, reminder: Reminder, { summary, now }: AppState) {
   const { t } = localizer;
   if (!reminder.enabled) return t('reminders.off');
-  const every = t('reminders.every', { interval: formatHoursAndMinutes(t, reminder.intervalMin) });
+  const interval = t('format.minutes', { value: reminder.intervalMin });
+  const every = t('reminders.every', { interval });
   const next = getReminderOccurrences([reminder], summary).find(({ deliverAt }) => deliverAt > now);
   if (!next) return every;
   const nextText =
