@@ -7,14 +7,18 @@ import {
   stopBreathing,
 } from '@/store/breathing/breathingActions';
 import { updateData } from '@/store/updateData';
+import { createFakes } from '../../dev/createFakes';
 import { createEarlyLabour } from '../../dev/scenarios/labourScenarios';
+import { replaceStoredData } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
-import { launchRuntime } from './launchRuntime';
+import { launchRuntime } from '../launchRuntime';
 
 const advanceSeconds = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * SECOND_MS);
 
 async function startGuide(settings: Partial<BreathingSettings> = { hasSpokenCues: true }) {
-  const { runtime, fakes } = await launchRuntime(createEarlyLabour(NOW));
+  const fakes = createFakes();
+  await replaceStoredData(fakes.storage, createEarlyLabour(NOW));
+  const runtime = await launchRuntime(fakes);
   changeBreathingSettings(runtime, settings);
   startBreathing(runtime);
   return { runtime, fakes, spokenTexts: fakes.speechSynthesizer.spokenTexts };

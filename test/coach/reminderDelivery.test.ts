@@ -9,8 +9,9 @@ import { submitCommand } from '@/store/timerActions';
 import { updateData } from '@/store/updateData';
 import { createFakes, type Fakes } from '../../dev/createFakes';
 import { addContraction, createOnboardedData } from '../../dev/scenarios/builders';
+import { replaceStoredData } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
-import { launchRuntime } from './launchRuntime';
+import { launchRuntime } from '../launchRuntime';
 
 const HYDRATION = 'Offer a sip';
 
@@ -30,12 +31,13 @@ function getHydrationTimes({ notifier }: Fakes): number[] {
 }
 
 /** Launches one minute into a labour whose only contraction began at `NOW`. */
-function launchLabour(permission: PermissionStatus = 'granted') {
+async function launchLabour(permission: PermissionStatus = 'granted') {
   jest.setSystemTime(getInstant(1));
   const fakes = createFakes();
   fakes.notifier.permissionStatus = permission;
   const data = addContraction(createOnboardedData(), { startAt: NOW, durationSec: 50 });
-  return launchRuntime(data, fakes);
+  await replaceStoredData(fakes.storage, data);
+  return { runtime: await launchRuntime(fakes), fakes };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
@@ -89,11 +91,11 @@ describe('without permission', () => {
   });
 
   it('shows one banner a category after a long absence', async () => {
-    const { fakes, stop } = await launchLabour('denied');
-    stop();
+    const { runtime, fakes } = await launchLabour('denied');
+    runtime.kill();
     await advanceTo(100);
-    const { runtime } = await launchRuntime(null, fakes);
-    expect(runtime.store.getState().reminders.banners).toHaveLength(3);
+    const relaunched = await launchRuntime(fakes);
+    expect(relaunched.store.getState().reminders.banners).toHaveLength(3);
   });
 
   it('shows the banner only after the Stop', async () => {
@@ -117,20 +119,20 @@ describe('without permission', () => {
 
 describe('across a restart', () => {
   it('leaves the pending notifications unchanged', async () => {
-    const { fakes, stop } = await launchLabour();
+    const { runtime, fakes } = await launchLabour();
     const expectedPending = fakes.notifier.getPending();
-    stop();
+    runtime.kill();
     await advanceTo(10);
-    await launchRuntime(null, fakes);
+    await launchRuntime(fakes);
     expect(fakes.notifier.getPending()).toEqual(expectedPending);
   });
 
   it('logs what was delivered meanwhile and does not repeat it', async () => {
-    const { fakes, stop } = await launchLabour();
-    stop();
+    const { runtime, fakes } = await launchLabour();
+    runtime.kill();
     await advanceTo(50);
-    const { runtime } = await launchRuntime(null, fakes);
-    expect(getLoggedTimes(runtime)).toEqual([getInstant(30), getInstant(45)]);
+    const relaunched = await launchRuntime(fakes);
+    expect(getLoggedTimes(relaunched)).toEqual([getInstant(30), getInstant(45)]);
     await advanceTo(61);
     expect(getHydrationTimes(fakes)).toEqual([getInstant(30), getInstant(60)]);
   });
@@ -151,11 +153,11 @@ describe('during a contraction', () => {
   });
 
   it('is delivered after a contraction that is never stopped', async () => {
-    const { runtime, fakes, stop } = await launchLabour();
+    const { runtime, fakes } = await launchLabour();
     await advanceTo(29);
     submitCommand(runtime, 'start', 'phone');
     await advanceTo(29, 1);
-    stop();
+    runtime.kill();
     await advanceTo(40);
     expect(getHydrationTimes(fakes)).toEqual([getInstant(39, 5)]);
   });
@@ -163,8 +165,10 @@ describe('during a contraction', () => {
 
 describe('in a labour timed by voice with the app closed', () => {
   async function startVoiceLabour() {
-    const { fakes, stop } = await launchRuntime(createOnboardedData());
-    stop();
+    const fakes = createFakes();
+    await replaceStoredData(fakes.storage, createOnboardedData());
+    const runtime = await launchRuntime(fakes);
+    runtime.kill();
     const sendAt = async (type: 'start' | 'stop', minutes: number, seconds = 0) => {
       await advanceTo(minutes, seconds);
       await fakes.nativeBridge.sendCommand({ type, source: 'voice' });
@@ -187,7 +191,7 @@ describe('in a labour timed by voice with the app closed', () => {
   it('keeps the deferred reminder when the app opens during the contraction', async () => {
     const { fakes, sendAt } = await startVoiceLabour();
     await advanceTo(31, 10);
-    await launchRuntime(null, fakes);
+    await launchRuntime(fakes);
     await sendAt('stop', 31, 30);
     await advanceTo(35);
     expect(getHydrationTimes(fakes)).toEqual([getInstant(31, 35)]);
