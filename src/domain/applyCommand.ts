@@ -18,8 +18,15 @@ export interface CommandResult {
   alertTypes: NotifiedAlertType[];
 }
 
-/** Applies a tap, voice, lock-screen or watch command. A repeated `command.id` changes nothing. */
-export function applyCommand(previousData: AppData, command: Command): CommandResult {
+/**
+ * Applies a tap, voice, lock-screen or watch command. A repeated `command.id` changes nothing.
+ * `canBeLate` is false only for a tap in the app, which is applied as it is issued.
+ */
+export function applyCommand(
+  previousData: AppData,
+  command: Command,
+  canBeLate = command.source !== 'phone',
+): CommandResult {
   if (previousData.appliedCommandIds.includes(command.id)) {
     return { data: previousData, outcome: { type: 'ignored' }, alertTypes: [] };
   }
@@ -28,7 +35,7 @@ export function applyCommand(previousData: AppData, command: Command): CommandRe
     appliedCommandIds: [...previousData.appliedCommandIds, command.id],
   };
   const applyTiming = command.type === 'start' ? startContraction : stopContraction;
-  const { data, outcome } = applyTiming(currentData, command);
+  const { data, outcome } = applyTiming(currentData, command, canBeLate);
   if (outcome.type !== 'stopped') return { data, outcome, alertTypes: [] };
   return { ...raiseAlerts(data, command.issuedAt), outcome };
 }

@@ -51,7 +51,8 @@ function applyCommands(initialData: AppData, commands: readonly DeliveredCommand
   let data = initialData;
   for (const command of commands) {
     if (outcomes.has(command.id)) continue;
-    const result = applyCommand(reopenOverdueContraction(data, command.issuedAt), command);
+    // A queued lock-screen command has the source `phone`, yet it can be late like any other.
+    const result = applyCommand(reopenOverdueContraction(data, command.issuedAt), command, true);
     data = result.data;
     outcomes.set(command.id, result.outcome);
     result.alertTypes.forEach((type) => raisedAlerts.push({ type, isPosted: command.isProcessed }));

@@ -57,16 +57,18 @@ export function reopenOverdueContraction(data: AppData, issuedAt: number): AppDa
 }
 
 /**
- * A phone command is never late: when it precedes a recorded contraction, the clock was set back,
- * and the timer must still run. A late voice or watch start is closed provisionally and flagged,
- * until its stop arrives.
+ * When a start that cannot be late precedes a recorded contraction, the clock was set back, and the
+ * timer must still run. A late start is closed provisionally and flagged, until its stop arrives.
  */
-export function startContraction(data: AppData, command: Command): TimingResult {
+export function startContraction(
+  data: AppData,
+  command: Command,
+  canBeLate: boolean,
+): TimingResult {
   const { id, source, issuedAt } = command;
   const labour = getActiveLabour(data) ?? createLabour(id, issuedAt);
   const log = getLabourContractions(data, labour.id);
   const running = log.findLast(isRunning);
-  const canBeLate = source !== 'phone';
 
   if (running && (!canBeLate || issuedAt >= running.startAt)) {
     return { data, outcome: { type: 'alreadyRunning' } };
@@ -95,10 +97,10 @@ export function startContraction(data: AppData, command: Command): TimingResult 
   };
 }
 
-export function stopContraction(data: AppData, command: Command): TimingResult {
+export function stopContraction(data: AppData, command: Command, canBeLate: boolean): TimingResult {
   const labour = getActiveLabour(data);
   const log = labour ? getLabourContractions(data, labour.id) : [];
-  const target = findStopTarget(log, command);
+  const target = findStopTarget(log, command.issuedAt, canBeLate);
   if (!labour || !target) return { data, outcome: { type: 'nothingRunning' } };
 
   const endAt = clamp(command.issuedAt, target.startAt, getLatestEndAt(log, target));
@@ -116,9 +118,9 @@ export function stopContraction(data: AppData, command: Command): TimingResult {
 }
 
 /** The running contraction, or else a flagged one that was in progress when the stop was issued. */
-function findStopTarget(log: Contraction[], { source, issuedAt }: Command) {
+function findStopTarget(log: Contraction[], issuedAt: number, canBeLate: boolean) {
   const running = log.findLast(isRunning);
-  if (running && (source === 'phone' || issuedAt >= running.startAt)) return running;
+  if (running && (!canBeLate || issuedAt >= running.startAt)) return running;
   return log
     .filter(isCompleted)
     .findLast(

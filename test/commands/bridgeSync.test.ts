@@ -98,6 +98,21 @@ describe('failures', () => {
     expect(store.getState().summary.running?.startAt).toBe(NOW);
   });
 
+  test('lock-screen commands drained after a later tap keep their own times', async () => {
+    const fakes = await createPhone();
+    await sendContraction(fakes, 0, 50, 'phone');
+    fakes.storage.faults.isReadFailing = true;
+    setElapsedSec(240);
+    const app = await launchApp(fakes);
+    submitCommand(app, 'start', 'phone');
+    fakes.storage.faults.isReadFailing = false;
+    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+    expect(app.store.getState().data.contractions).toMatchObject([
+      { startAt: NOW, durationSec: 50 },
+      { intervalSec: 240, endAt: null },
+    ]);
+  });
+
   test('a command is acknowledged only after its write succeeds', async () => {
     const fakes = await createPhone();
     await launchApp(fakes);
