@@ -1,9 +1,10 @@
 import { createInitialData, type AppData } from '@/domain/appData';
 import { getActiveLabour } from '@/domain/labours';
 
-export const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 1;
 
-type UnusedCollection = 'bagItems' | 'breathingSettings' | 'predictions' | 'departures';
+type UnusedCollection =
+  'bagItems' | 'breathingSettings' | 'predictions' | 'departures' | 'reminderLog';
 
 interface SnapshotDocument {
   version: number;
@@ -19,7 +20,6 @@ export interface Snapshot {
 /** Serialises the part of `data` that the rules need while the app is closed. */
 export function encodeSnapshot({ data, uses24HourClock }: Snapshot): string {
   const activeLabourId = getActiveLabour(data)?.id;
-  const isInActiveLabour = ({ labourId }: { labourId: string }) => labourId === activeLabourId;
   const document: SnapshotDocument = {
     version: SNAPSHOT_VERSION,
     uses24HourClock,
@@ -28,11 +28,10 @@ export function encodeSnapshot({ data, uses24HourClock }: Snapshot): string {
       hospital: data.hospital,
       weather: data.weather,
       labours: data.labours,
-      contractions: data.contractions.filter(isInActiveLabour),
+      contractions: data.contractions.filter(({ labourId }) => labourId === activeLabourId),
       appliedCommandIds: data.appliedCommandIds,
       pastBirths: data.pastBirths,
       reminders: data.reminders,
-      reminderLog: data.reminderLog.filter(isInActiveLabour),
     },
   };
   return JSON.stringify(document);

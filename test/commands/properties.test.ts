@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { AppData } from '@/domain/appData';
 import { applyCommand } from '@/domain/applyCommand';
 import { SOURCES, type Command } from '@/domain/model';
