@@ -12,7 +12,7 @@ export interface HospitalMatch extends Coordinates {
   address?: string;
 }
 
-export interface RankedHospitalMatch extends HospitalMatch {
+interface RankedHospitalMatch extends HospitalMatch {
   /** Null when the device's position is unknown. */
   distanceKm: number | null;
 }

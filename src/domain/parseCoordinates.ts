@@ -3,8 +3,8 @@ import { createCoordinates, type Coordinates } from './coordinates';
 import type { Language } from './model';
 import { parseDecimal } from './parseDecimal';
 
-export type CoordinatesError = 'incomplete' | 'outOfRange' | 'linkWithoutPosition' | 'unreadable';
-export type CoordinatesResult = { coordinates: Coordinates } | { error: CoordinatesError };
+type CoordinatesError = 'incomplete' | 'outOfRange' | 'linkWithoutPosition' | 'unreadable';
+type CoordinatesResult = { coordinates: Coordinates } | { error: CoordinatesError };
 
 type Pair = [lat: number, lon: number];
 

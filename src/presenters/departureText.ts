@@ -14,7 +14,7 @@ interface DepartureContext {
   now: number;
 }
 
-export interface DepartureText {
+interface DepartureText {
   overline: string;
   headline: string;
   /** The card's one line of advice; null leaves the line to the hospital's name. */
@@ -88,7 +88,8 @@ function getLeaveByText(localizer: Localizer, context: DepartureContext, leaveBy
   // Rounding down must not name a time that has passed while the card still says to wait.
   const shownAt = roundedAt > now ? roundedAt : leaveBy;
   const caveat = getCaveat(localizer, context);
-  const duration = formatHoursAndMinutes(t, Math.ceil((shownAt - now) / MINUTE_MS));
+  const remainingMs = roundEstimate(shownAt - now) || Math.max(MINUTE_MS, shownAt - now);
+  const duration = formatHoursAndMinutes(t, remainingMs / MINUTE_MS);
   const time = formatClockTime(localizer, shownAt);
   return {
     overline: isSameDay(shownAt, now)

@@ -2,7 +2,7 @@ import type { WeatherAllowance } from '@/domain/travel';
 import type { Localizer } from '@/i18n/localizer';
 import { formatClockTime } from './formatTime';
 
-export interface WeatherText {
+interface WeatherText {
   /** The severe alert of a report under 3 h old, usable or not. */
   alert: string | null;
   /** Why the default buffer applies; null when a report sets the buffer. */

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import type { Translate } from '@/i18n/translator';
+import type { Localizer } from '@/i18n/localizer';
 import { formatHoursAndMinutes } from '@/presenters/formatDuration';
+import { formatClockTime } from '@/presenters/formatTime';
 import { colors } from '@/theme/tokens';
 import { useDeparture, type DepartureModel } from './useDeparture';
 
@@ -23,11 +24,11 @@ interface CardContent {
 }
 
 export function DepartureCard() {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
   const departure = useDeparture();
   const { overline, headline, lines, tint, href } = departure
-    ? getAdviceContent(t, departure)
-    : getInvitationContent(t);
+    ? getAdviceContent(localizer, departure)
+    : getInvitationContent(localizer);
   return (
     <PressableCard
       label={[overline, headline, ...lines.map(({ text }) => text)].join(', ')}
@@ -50,7 +51,7 @@ export function DepartureCard() {
   );
 }
 
-function getInvitationContent(t: Translate): CardContent {
+function getInvitationContent({ t }: Localizer): CardContent {
   return {
     overline: t('departure.overline'),
     headline: t('departure.noHospital.headline'),
@@ -59,10 +60,10 @@ function getInvitationContent(t: Translate): CardContent {
   };
 }
 
-function getAdviceContent(t: Translate, departure: DepartureModel): CardContent {
+function getAdviceContent(localizer: Localizer, departure: DepartureModel): CardContent {
   const { text, tint, adviceType, hospital } = departure;
   const showsWeather = ['noLabour', 'leaveBy', 'leaveNow'].includes(adviceType);
-  const weatherLines = showsWeather ? getWeatherLines(t, departure) : [];
+  const weatherLines = showsWeather ? getWeatherLines(localizer, departure) : [];
   const adviceLines = [text.remark, text.timing].flatMap((line) => (line ? { text: line } : []));
   const hasSpareLine = !text.remark && weatherLines.length === 0;
   const nameLines = hasSpareLine ? [{ text: hospital.name, numberOfLines: 1 }] : [];
@@ -75,14 +76,16 @@ function getAdviceContent(t: Translate, departure: DepartureModel): CardContent 
   };
 }
 
-/** The buffer follows the line that causes it. */
-function getWeatherLines(t: Translate, { plan, weatherText }: DepartureModel): CardLine[] {
+/** The line that causes the buffer states it. An alert that no longer does states its time. */
+function getWeatherLines(localizer: Localizer, { plan, weatherText }: DepartureModel): CardLine[] {
+  const { t } = localizer;
   const { alert, defaultNote } = weatherText;
   const duration = formatHoursAndMinutes(t, plan.weatherBufferMin);
   const appendBuffer = (reason: string) => t('departure.weather.withBuffer', { reason, duration });
   const lines: CardLine[] = [];
-  if (alert) {
-    const text = defaultNote ? alert : appendBuffer(alert);
+  if (alert && plan.weatherFetchedAt !== null) {
+    const time = formatClockTime(localizer, plan.weatherFetchedAt);
+    const text = defaultNote ? `${alert} · ${time}` : appendBuffer(alert);
     lines.push({ text, color: colors.amber, numberOfLines: 3 });
   }
   if (defaultNote) lines.push({ text: appendBuffer(defaultNote) });

@@ -28,21 +28,27 @@ export function DepartureScreen() {
       </DetailScreen>
     );
   }
-  const hasArrived = departure.adviceType === 'arrived';
+  const { adviceType, text, tint } = departure;
   return (
     <DetailScreen
       title={departure.hospital.name}
-      accent={departure.tint}
+      accent={tint}
       glowY={0.2}
       headerAction={
         <IconButton icon="pencil" label={t('departure.editHospital')} onPress={openHospitalSetup} />
       }
     >
-      <DepartureHeadline departure={departure} />
-      <UrgentAction departure={departure} />
-      {!hasArrived && <JourneyBreakdown departure={departure} />}
+      {adviceType === 'arrived' ? (
+        <EmptyState icon="checkmark" color={tint} title={text.headline} body={text.explanation} />
+      ) : (
+        <>
+          <DepartureHeadline departure={departure} />
+          <UrgentAction departure={departure} />
+          <JourneyBreakdown departure={departure} />
+        </>
+      )}
       <DepartureActions departure={departure} />
-      {!hasArrived && (
+      {adviceType === 'leaveBy' && (
         <Text variant="caption" isCentered>
           {t('departure.advisory')}
         </Text>

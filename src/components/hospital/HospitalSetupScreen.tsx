@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DetailScreen } from '@/components/layout/DetailScreen';
+import { StepScreen } from '@/components/onboarding/StepScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -12,8 +13,10 @@ import { SearchStep } from './SearchStep';
 import { useHospitalForm } from './useHospitalForm';
 import { useHospitalSearch } from './useHospitalSearch';
 
+const ONBOARDING_STEP = 4;
+
 interface HospitalSetupScreenProps {
-  /** Adds the button that puts the setup off. */
+  /** Shows the screen as an onboarding step, which can be put off. */
   isOnboarding: boolean;
   /** Opens on the phone number field. */
   isPhoneFocused?: boolean;
@@ -29,6 +32,7 @@ export function HospitalSetupScreen({
   const { t } = useLocalizer();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasHospital = useAppState((state) => state.data.hospital !== null);
+  const isOnline = useAppState((state) => state.travel.isOnline);
   const form = useHospitalForm(onDone);
   const search = useHospitalSearch();
   const [isSearching, setIsSearching] = useState(
@@ -48,7 +52,11 @@ export function HospitalSetupScreen({
   const footer = (
     <>
       {isSearching ? (
-        <Button variant="tinted" label={t('hospital.manualEntry')} onPress={openManualEntry} />
+        <Button
+          variant={isOnline ? 'tinted' : 'filled'}
+          label={t('hospital.manualEntry')}
+          onPress={openManualEntry}
+        />
       ) : (
         <Button label={t('common.save')} onPress={form.submit} />
       )}
@@ -61,25 +69,25 @@ export function HospitalSetupScreen({
       )}
     </>
   );
+  const children = isSearching ? (
+    <SearchStep search={search} onSelect={selectMatch} />
+  ) : (
+    <DetailsStep
+      control={form.control}
+      isPhoneFocused={isPhoneFocused}
+      onOpenSearch={search.isConfigured ? () => setIsSearching(true) : undefined}
+    />
+  );
+  const screenProps = { title: t('hospital.title'), footer, children };
+  // A new key resets the scroll position between the search and the form.
+  const screenKey = String(isSearching);
   return (
     <>
-      {/* The key resets the scroll position between the two steps. */}
-      <DetailScreen
-        key={String(isSearching)}
-        title={t('hospital.title')}
-        hasMiniTimer={!isOnboarding}
-        footer={footer}
-      >
-        {isSearching ? (
-          <SearchStep search={search} onSelect={selectMatch} />
-        ) : (
-          <DetailsStep
-            control={form.control}
-            isPhoneFocused={isPhoneFocused}
-            onOpenSearch={search.isConfigured ? () => setIsSearching(true) : undefined}
-          />
-        )}
-      </DetailScreen>
+      {isOnboarding ? (
+        <StepScreen key={screenKey} step={ONBOARDING_STEP} {...screenProps} />
+      ) : (
+        <DetailScreen key={screenKey} {...screenProps} />
+      )}
       {isConfirmingSkip ? (
         <ConfirmSheet
           title={t('common.unsaved.title')}

@@ -1,6 +1,6 @@
 import { logError } from '../logError';
 
-export type UrlBuilder<Name extends string> = (values: Record<Name, string | number>) => string;
+type UrlBuilder<Name extends string> = (values: Record<Name, string | number>) => string;
 
 /** Null when `template` is unset, is not HTTPS or lacks one of the `{name}` placeholders. */
 export function compileUrlTemplate<Name extends string>(
