@@ -7,6 +7,8 @@ export async function openHospitalStep(page: Page): Promise<void> {
   await pressButton(page, 'Get ready');
   await pressButton(page, 'I understand');
   await pressButton(page, 'Continue');
+  await page.getByText('Step 3 of 4').waitFor();
+  await pressButton(page, 'Continue');
   await page.getByLabel('Hospital name or town').waitFor();
 }
 

@@ -56,6 +56,7 @@ export const TRAVEL_STATES: ScreenState[] = [
     path: '/hospital',
     prepare,
   })),
+  { name: 'hospital-onboarding', scenario: 'setup-incomplete', path: '/setup/hospital' },
   { name: 'hospital-not-configured', scenario: 'search-not-configured', path: '/hospital' },
   { name: 'hospital-edit', scenario: 'early', path: '/hospital?field=phone' },
   ...DEPARTURE_SCENARIOS.flatMap((scenario) => [

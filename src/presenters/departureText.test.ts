@@ -29,10 +29,10 @@ function createLog(intervalSec: number, durationSec: number, endAt = NOW): AppDa
 }
 
 test.each([
-  ['ready', { headline: '55 min', remark: '30 min drive', timing: '25 min of buffers' }],
+  ['ready', { headline: '30\u00a0min', timing: '+25\u00a0min of buffers' }],
   ['too-early', { overline: 'Leave by', remark: 'Too early to tell' }],
-  ['stale', { overline: 'Leave by', remark: 'Last one 45 min ago' }],
-  ['active', { headline: 'Leave now', remark: 'Call first', timing: 'Allow 55 min' }],
+  ['stale', { overline: 'Leave by', remark: 'Last one 44\u00a0min ago' }],
+  ['active', { headline: 'Leave now', remark: 'Call first', timing: 'Allow 55\u00a0min' }],
   ['preterm', { headline: 'Call now' }],
   ['urgent-waters', { headline: 'Call now' }],
   ['clear-waters', { overline: 'Leave by' }],
@@ -40,8 +40,7 @@ test.each([
   ['arrived', { headline: 'You’re there', timing: 'Arrived at 02:50' }],
   ['arrival-unconfirmed', { headline: expect.not.stringMatching('You’re there') }],
 ])('describes the %s scenario', (name, expected) => {
-  const text = JSON.parse(JSON.stringify(getText(createScenario(name))).replaceAll('\u00a0', ' '));
-  expect(text).toMatchObject(expected);
+  expect(getText(createScenario(name))).toMatchObject(expected);
 });
 
 test('names the time to leave', () => {

@@ -36,15 +36,13 @@ export function getDepartureText(localizer: Localizer, context: DepartureContext
   switch (advice.type) {
     case 'noLabour':
       return {
-        overline: t('departure.noLabour.overline'),
-        headline: total,
-        remark: t('departure.noLabour.drive', {
-          duration: formatHoursAndMinutes(t, plan.driveMinutes),
-        }),
+        overline: t('departure.parts.drive'),
+        headline: formatHoursAndMinutes(t, plan.driveMinutes),
+        remark: null,
         timing: t('departure.noLabour.buffers', {
           duration: formatHoursAndMinutes(t, plan.totalMin - plan.driveMinutes),
         }),
-        explanation: t('departure.noLabour.explanation'),
+        explanation: t('departure.noLabour.explanation', { duration: total }),
       };
     case 'leaveBy':
       return { ...defaults, ...getLeaveByText(localizer, context, advice.leaveBy) };
@@ -104,7 +102,7 @@ function getLeaveByText(localizer: Localizer, context: DepartureContext, leaveBy
 /** Why the time deserves less trust than usual, if it does. */
 function getCaveat({ t }: Localizer, { summary, now }: DepartureContext) {
   if (summary.isStale && summary.lastStartAt !== null) {
-    const duration = formatHoursAndMinutes(t, (now - summary.lastStartAt) / MINUTE_MS);
+    const duration = formatHoursAndMinutes(t, Math.floor((now - summary.lastStartAt) / MINUTE_MS));
     return {
       remark: t('departure.stale.remark', { duration }),
       explanation: t('departure.stale.explanation', { duration }),

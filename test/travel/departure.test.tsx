@@ -34,7 +34,7 @@ describe('acceptance check 6: offline departure', () => {
     const fakes = createFakes();
     fakes.network.setOnline(false);
     await renderApp({ fakes, data: createReadyData() });
-    expect(screen.getByText('30 min drive')).toBeOnTheScreen();
+    expect(screen.getByText('30 min')).toBeOnTheScreen();
     expect(screen.getByText(`${OFFLINE_NOTE} (+10 min)`)).toBeOnTheScreen();
   });
 });

@@ -31,7 +31,7 @@ test('the card on Home leads through search to a saved hospital', async () => {
   await typeText(DRIVE, '30');
   expect(await saveHospital(fakes)).toEqual({ ...SAMPLE_HOSPITAL, phoneNumber: null });
   expect(fakes.hospitalSearch.queries).toEqual(['st mary']);
-  expect(screen.getByText('30 min drive')).toBeOnTheScreen();
+  expect(screen.getByText('30 min')).toBeOnTheScreen();
 });
 
 test('granting location sorts the results on the device', async () => {

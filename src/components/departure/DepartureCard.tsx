@@ -42,7 +42,7 @@ export function DepartureCard() {
       <Text variant="subheading" color={tint}>
         {headline}
       </Text>
-      {lines.map(({ text, color = tint && colors.textSecondary, numberOfLines }, index) => (
+      {lines.map(({ text, color = colors.textSecondary, numberOfLines }, index) => (
         <Text key={index} variant="caption" color={color} numberOfLines={numberOfLines}>
           {text}
         </Text>
@@ -88,7 +88,7 @@ function getWeatherLines(localizer: Localizer, { plan, weatherText }: DepartureM
     const text = defaultNote ? `${alert} · ${time}` : appendBuffer(alert);
     lines.push({ text, color: colors.amber, numberOfLines: 3 });
   }
-  if (defaultNote) lines.push({ text: appendBuffer(defaultNote) });
+  if (defaultNote) lines.push({ text: appendBuffer(defaultNote), color: colors.textMuted });
   return lines;
 }
 
