@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCoordinates, serializeCoordinates } from './coordinates';
 import { LANGUAGES } from './model';
 import { parseCoordinates } from './parseCoordinates';

@@ -11,6 +11,8 @@ interface DepartureContext {
   advice: DepartureAdvice;
   plan: DeparturePlan;
   summary: LabourSummary;
+  /** The formatted time since the last contraction, when the log is stale. */
+  staleDuration: string | null;
   now: number;
 }
 
@@ -100,12 +102,11 @@ function getLeaveByText(localizer: Localizer, context: DepartureContext, leaveBy
 }
 
 /** Why the time deserves less trust than usual, if it does. */
-function getCaveat({ t }: Localizer, { summary, now }: DepartureContext) {
-  if (summary.isStale && summary.lastStartAt !== null) {
-    const duration = formatHoursAndMinutes(t, Math.floor((now - summary.lastStartAt) / MINUTE_MS));
+function getCaveat({ t }: Localizer, { summary, staleDuration: duration }: DepartureContext) {
+  if (duration) {
     return {
-      remark: t('departure.stale.remark', { duration }),
-      explanation: t('departure.stale.explanation', { duration }),
+      remark: t('eta.lastAgo', { duration }),
+      explanation: t('departure.staleExplanation', { duration }),
     };
   }
   if (!isTooEarlyToTell(summary)) return null;

@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
+import { MINUTE_MS } from '@/domain/time';
 import { createFakes } from '../../dev/createFakes';
 import { SEVERE_ALERT_SUMMARY } from '../../dev/fakeWeather';
 import {
@@ -52,6 +53,12 @@ test('going offline keeps the alert on the card, with its time', async () => {
   act(() => fakes.network.setOnline(false));
   await settle();
   expect(screen.getByText(`${SEVERE_ALERT_SUMMARY} · 03:00`)).toBeOnTheScreen();
+});
+
+test('a stale log says how long ago the last contraction was', async () => {
+  await renderApp({ data: createEarlyLabour(NOW - 42 * MINUTE_MS) });
+  await press(/^Leave by.*Last one 44\smin ago/);
+  expect(screen.getByText(/only a rough guide/)).toBeOnTheScreen();
 });
 
 test('opening the detail refreshes the weather', async () => {

@@ -1,6 +1,7 @@
 import { getDepartureAdvice, type DepartureAdvice } from '@/domain/departureAdvice';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useStaleDurationText } from '@/hooks/useStaleDurationText';
 import { getDepartureText } from '@/presenters/departureText';
 import { getWeatherText } from '@/presenters/weatherText';
 import { colors } from '@/theme/tokens';
@@ -21,6 +22,7 @@ export function useDeparture() {
   const summary = useAppState((state) => state.summary);
   const now = useAppState((state) => state.now);
   const isRefreshingWeather = useAppState((state) => state.travel.isRefreshingWeather);
+  const staleDuration = useStaleDurationText();
   const plan = summary.departure;
   if (!hospital || !plan) return null;
   const advice = getDepartureAdvice(summary, plan, now);
@@ -29,7 +31,7 @@ export function useDeparture() {
     plan,
     adviceType: advice.type,
     tint: TINTS[advice.type],
-    text: getDepartureText(localizer, { advice, plan, summary, now }),
+    text: getDepartureText(localizer, { advice, plan, summary, staleDuration, now }),
     weatherText: getWeatherText(localizer, plan, isRefreshingWeather),
   };
 }

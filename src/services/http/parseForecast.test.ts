@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { WEATHER_SEVERITIES } from '@/domain/model';
 import { NOW } from '../../../test/constants';
 import { parseForecast } from './parseForecast';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hospitalSchema } from '@/storage/schemas/travel';
 import { SAMPLE_HOSPITAL } from '../../../dev/scenarios/builders';
 import { parseHospitalMatches } from './parseHospitalMatches';
@@ -34,7 +34,9 @@ test('every match from any feature can be stored', () => {
   fc.assert(
     fc.property(fc.array(feature), (features) => {
       for (const { name, lat, lon } of parseHospitalMatches({ features })) {
-        expect(hospitalSchema.validate({ ...SAMPLE_HOSPITAL, name, lat, lon }).error).toBeUndefined();
+        expect(
+          hospitalSchema.validate({ ...SAMPLE_HOSPITAL, name, lat, lon }).error,
+        ).toBeUndefined();
       }
     }),
     { numRuns: 1000 },
