@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, realpathSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { PROJECT_ROOT } from './findSourceFiles';
 
-const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const COPIED_ENTRIES = [
   'app.config.js',
   'app.json',
