@@ -31,7 +31,7 @@ export function getDisplayState(localizer: Localizer, summary: LabourSummary) {
       ? running.startAt + MAX_DURATION_MS
       : (lastStartAt ?? labour.startedAt) + STALE_MS,
     labels: {
-      running: t('timer.contraction'),
+      running: t('surfaces.running'),
       interval: t('surfaces.interval'),
       noInterval: t(lastStartAt === null ? 'timer.noneYet' : 'surfaces.noInterval'),
       stale: t(running ? 'surfaces.staleRunning' : 'surfaces.staleIdle'),
