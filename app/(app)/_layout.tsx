@@ -3,19 +3,18 @@ import { useEffect } from 'react';
 import { KeepAwake } from '@/components/ui/KeepAwake';
 import { useAppState } from '@/hooks/useAppState';
 import { useRuntime } from '@/hooks/useRuntime';
+import { selectShouldKeepAwake } from '@/store/selectors';
 import { stackOptions } from '@/theme/navigation';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function AppLayout() {
   const { notifier } = useRuntime().services;
-  const isLabourUnderway = useAppState(
-    ({ summary }) => summary.labour !== null && !summary.isDormant,
-  );
+  const shouldKeepAwake = useAppState(selectShouldKeepAwake);
   useEffect(() => notifier.addPressListener(showHome), [notifier]);
   return (
     <>
-      {isLabourUnderway && <KeepAwake />}
+      {shouldKeepAwake && <KeepAwake />}
       <Stack screenOptions={stackOptions} />
     </>
   );

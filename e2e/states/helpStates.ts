@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Translate } from '@/i18n/translator';
-import { pressButton, type ScreenState } from './screenState';
+import { pressButton, scrollToText, type ScreenState } from './screenState';
 
 async function saveNumber(page: Page, t: Translate, text: string): Promise<void> {
   await page.getByRole('textbox', { name: t('help.number.label') }).fill(text);
@@ -9,10 +9,6 @@ async function saveNumber(page: Page, t: Translate, text: string): Promise<void>
 
 function openNumberForm(page: Page, t: Translate): Promise<void> {
   return page.getByRole('button', { name: t('help.number.title') }).click();
-}
-
-function scrollToText(page: Page, text: string): Promise<void> {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
 export const HELP_STATES: ScreenState[] = [

@@ -14,3 +14,10 @@ export interface ScreenState {
 export function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
+
+export function scrollToText(page: Page, text: string): Promise<void> {
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { VOICE_COMMAND_TYPES } from '@/domain/speech/phraseMatcher';
-import { pressButton, type ScreenState } from './screenState';
+import { pressButton, scrollToText, type ScreenState } from './screenState';
 
 const path = '/hands-free';
 
@@ -11,10 +11,6 @@ function waitForMicrophone(page: Page) {
 async function sayPhrase(page: Page, phrase: string) {
   await waitForMicrophone(page);
   await page.evaluate((text) => globalThis.alboraFakes.speechRecognizer.say(text), phrase);
-}
-
-function scrollToText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).last().scrollIntoViewIfNeeded();
 }
 
 export const VOICE_STATES: ScreenState[] = [

@@ -11,6 +11,10 @@ export interface LabourLog {
   firstBaby: boolean;
   pastBirthHours: number[];
   contractions: LoggedContraction[];
+  /** Provenance, which the replay ignores. */
+  source?: unknown;
+  licence?: unknown;
+  notes?: unknown;
 }
 
 const DEFAULT_DURATION_SEC = 45;

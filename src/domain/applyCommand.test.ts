@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addContraction, createCommand, createOnboardedData } from '../../dev/scenarios/builders';
 import { NOW } from '../../test/constants';
 import { expectConsistentLog } from '../../test/expectConsistentLog';

@@ -15,3 +15,10 @@ const MIN_TWO_COLUMN_WIDTH = 340;
 export function useIsStacked(): boolean {
   return useWindowDimensions().width / useTextScale() < MIN_TWO_COLUMN_WIDTH;
 }
+
+const LARGE_TEXT_SCALE = 1.4;
+
+/** True when a row's icon must give up its width to the text. */
+export function useIsLargeText(): boolean {
+  return useTextScale() >= LARGE_TEXT_SCALE;
+}

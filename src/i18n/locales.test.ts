@@ -7,7 +7,21 @@ const SOURCE_DIRECTORIES = ['app', 'src', 'plugins'];
 const TRANSLATED_LANGUAGES = LANGUAGES.filter((language) => language !== 'en');
 
 /** Words that are rightly the same as in English. */
-const SHARED_WORDS: Record<Exclude<Language, 'en'>, string[]> = { es: [], fr: [], de: [], pt: [] };
+const SHARED_WORDS: Record<Exclude<Language, 'en'>, string[]> = {
+  es: ['hospital'],
+  fr: [
+    'contraction',
+    'contractions',
+    'minute',
+    'minutes',
+    'position',
+    'transition',
+    'version',
+    'vibration',
+  ],
+  de: ['baby', 'position', 'timer', 'version', 'vibration'],
+  pt: [],
+};
 const UNIVERSAL_WORDS = ['albora', 'siri', 'min', 'apple', 'watch'];
 
 function getPlaceholders(text = ''): string[] {

@@ -7,8 +7,7 @@ import { MINUTE_MS } from '@/domain/time';
 import type { Localizer } from '@/i18n/localizer';
 import { getChartIntervals, type TimeScale } from './chartGeometry';
 import { formatSpokenDuration } from './formatDuration';
-import { formatShortDate } from './formatShortDate';
-import { formatClockTime, formatDayAndTime } from './formatTime';
+import { formatClockTime, formatDayAndTime, formatShortDate } from './formatTime';
 
 const DAY_MIN = 24 * 60;
 const TICK_STEPS_MIN = [5, 10, 15, 20, 30, 60, 90, 120, 180, 240, 360, 480, 720];

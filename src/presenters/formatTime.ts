@@ -43,3 +43,9 @@ export function formatDate({ language }: Localizer, at: number): string {
 export function roundEstimate(at: number): number {
   return Math.round(at / ESTIMATE_STEP_MS) * ESTIMATE_STEP_MS;
 }
+
+/** `4 Aug`. */
+export function formatShortDate({ language }: Localizer, at: number): string {
+  const options = { day: 'numeric', month: 'short' } as const;
+  return new Date(at).toLocaleDateString(LANGUAGE_TAGS[language], options);
+}

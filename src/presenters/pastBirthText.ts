@@ -2,10 +2,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { PastBirth, Prediction } from '@/domain/model';
 import type { ArchivedLabour } from '@/domain/pastBirths';
 import type { Localizer } from '@/i18n/localizer';
-import { formatShortDate } from './formatShortDate';
 import { formatHoursAndMinutes } from './formatDuration';
 import { formatDecimal } from './formatNumber';
-import { formatClockTime, formatDate, roundEstimate } from './formatTime';
+import { formatClockTime, formatDate, roundEstimate, formatShortDate } from './formatTime';
 
 export type MilestoneType = 'began' | 'waters' | 'arrived' | 'born' | 'ended';
 

@@ -1,4 +1,6 @@
-import { speak, stop } from 'expo-speech';
+import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
+import { hasSameLanguage } from '@/domain/speech/rankLocales';
 
 export interface SpeechSynthesizer {
   /** Resolves when the utterance has finished, was stopped, has failed or has timed out. */
@@ -18,7 +20,29 @@ export const systemSpeechSynthesizer: SpeechSynthesizer = {
         clearTimeout(timer);
         resolve();
       }
-      speak(text, { language, onDone: finish, onStopped: finish, onError: finish });
+      findOfflineVoice(language)
+        .then((voice) =>
+          speak(text, { language, voice, onDone: finish, onStopped: finish, onError: finish }),
+        )
+        .catch(finish);
     }),
   stop,
 };
+
+/**
+ * Google's Android engine may synthesise its default voice online, which would send the reply off
+ * the phone. Its on-device voices end in `-local`. Undefined selects the default voice, for iOS and
+ * for engines without online voices. Rejects when the language has only online voices.
+ */
+async function findOfflineVoice(languageTag: string): Promise<string | undefined> {
+  if (Platform.OS !== 'android') return undefined;
+  const voices = (await getAvailableVoicesAsync()).filter(({ language }) =>
+    hasSameLanguage(language, languageTag),
+  );
+  const localVoices = voices.filter(({ identifier }) => identifier.endsWith('-local'));
+  const voice = localVoices.find(({ language }) => language === languageTag) ?? localVoices[0];
+  if (!voice && voices.some(({ identifier }) => identifier.endsWith('-network'))) {
+    throw new Error(`No on-device voice for ${languageTag}`);
+  }
+  return voice?.identifier;
+}

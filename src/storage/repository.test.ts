@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createInitialData, type AppData } from '@/domain/appData';
 import { STORED_CONTRACTION_LIMIT } from '@/domain/contractions';
 import { completeLabour } from '@/domain/labourEnd';

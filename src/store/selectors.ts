@@ -1,3 +1,4 @@
+import { STILL_GOING_MS } from '@/domain/contractions';
 import { getTranslator, type Translate } from '@/i18n/translator';
 import type { AppState } from './state';
 
@@ -12,4 +13,14 @@ export function selectHasAcceptedNotice({ data, storageStatus }: AppState): bool
 
 export function selectIsOnboarded(state: AppState): boolean {
   return selectHasAcceptedNotice(state) && !state.isOnboardingInProgress;
+}
+
+export function selectIsStillGoing({ summary: { running }, now }: AppState): boolean {
+  return running !== null && now - running.startAt >= STILL_GOING_MS;
+}
+
+/** The screen stays on during a labour, a breathing guide and hands-free mode. */
+export function selectShouldKeepAwake({ summary, breathing, handsFree }: AppState): boolean {
+  const isLabourUnderway = summary.labour !== null && !summary.isDormant;
+  return isLabourUnderway || breathing.startedAt !== null || handsFree.isEnabled;
 }

@@ -64,7 +64,7 @@ test('after the short path, Home offers to finish setting up until that is done'
   await press(/^Finish setting up/);
   await press('Continue');
   await press('Not now');
-  await press('Not now');
+  await press('Do this later');
   expect(screen).toHavePathname('/');
   expect(screen.queryByText('Finish setting up')).toBeNull();
 });
@@ -79,7 +79,7 @@ test('the full path stores every answer and ends on Home', async () => {
   await pickDateTime(/^Due date/, Date.parse('2027-01-20T12:00:00+01:00'));
   await press('Continue');
   await press('Allow notifications');
-  await press('Not now');
+  await press('Do this later');
 
   await relaunchApp(fakes);
   expect(screen.getByTestId('start-contraction')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { getAvailableVoicesAsync, speak, type Voice } from 'expo-speech';
 import { createSpeechRecognizer } from '@/services/speechRecognizer';
 import { systemSpeechSynthesizer } from '@/services/speechSynthesizer';
 
@@ -31,7 +32,11 @@ jest.mock('expo-speech-recognition', () => ({
 jest.mock('expo', () => ({
   requireNativeModule: () => ({ hasModel: (locale: string) => mockModelLocales.has(locale) }),
 }));
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  getAvailableVoicesAsync: jest.fn(async () => []),
+}));
 
 const LOCALES = ['de-DE', 'en-GB', 'en-US'];
 
@@ -157,4 +162,19 @@ it('ends an utterance by timeout when the speech engine never answers', async ()
   void systemSpeechSynthesizer.speak('Timing.', 'en-GB').then(onResolved);
   await jest.runAllTimersAsync();
   expect(onResolved).toHaveBeenCalled();
+});
+
+test.each([
+  [['en-gb-x-gba-network', 'en-gb-x-gba-local'], ['en-gb-x-gba-local']],
+  [['en-gb-x-gba-network'], []],
+])('on Android, the voices %j make a reply use %j', async (identifiers, expectedVoices) => {
+  mockPlatform.OS = 'android';
+  const voices = identifiers.map((identifier) => ({ identifier, language: 'en-GB' }) as Voice);
+  jest.mocked(getAvailableVoicesAsync).mockResolvedValueOnce(voices);
+  jest.mocked(speak).mockClear();
+  void systemSpeechSynthesizer.speak('Timing.', 'en-GB');
+  await jest.runAllTimersAsync();
+  expect(jest.mocked(speak).mock.calls.map(([, options]) => options?.voice)).toEqual(
+    expectedVoices,
+  );
 });

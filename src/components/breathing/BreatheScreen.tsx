@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { KeepAwake } from '@/components/ui/KeepAwake';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { BREATHING_PATTERNS } from '@/domain/breathing';
@@ -36,7 +35,6 @@ export function BreatheScreen() {
   );
   return (
     <TabScreen title={t('common.tabs.breathe')} accent={colors.green} glowY={0.38}>
-      {isRunning && <KeepAwake />}
       {!isStacked && patternControl}
       <BreathingGuide />
       <Button

@@ -1,7 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppState } from '@/hooks/useAppState';
@@ -11,16 +10,10 @@ import { colors, radii, spacing } from '@/theme/tokens';
 
 const HANDS_FREE_PATH = '/hands-free';
 
-/** While hands-free mode is on, keeps the screen awake and shows on other screens that it listens. */
+/** While hands-free mode is on, shows on other screens that it listens. */
 export function ListeningIndicator() {
   const isEnabled = useAppState(({ handsFree }) => handsFree.isEnabled && !handsFree.dryRun);
-  if (!isEnabled) return null;
-  return (
-    <>
-      <KeepAwake />
-      <Indicator />
-    </>
-  );
+  return isEnabled ? <Indicator /> : null;
 }
 
 function Indicator() {

@@ -9,7 +9,7 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 import type { TranslationKey } from '@/i18n/translator';
 import { downloadSpeechModel, requestMicrophone, retryListening } from '@/store/handsFree/actions';
 import type { BlockedStatus } from '@/store/handsFree/state';
-import { openNotificationSettings } from '@/store/reminders/reminderActions';
+import { openAppSettings } from '@/store/systemSettingsActions';
 import type { Runtime } from '@/store/runtime';
 import { colors } from '@/theme/tokens';
 
@@ -35,7 +35,7 @@ const PROBLEMS: Record<ProblemStatus, Problem> = {
     icon: 'mic-off',
     color: colors.amber,
     messageKey: 'handsFree.problem.denied',
-    action: { labelKey: 'common.openSettings', run: openNotificationSettings },
+    action: { labelKey: 'common.openSettings', run: openAppSettings },
   },
   modelMissing: {
     icon: 'cloud-download',

@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { colors, spacing } from '@/theme/tokens';
-
-/** From this text scale on, the number moves above the text to leave it the full width. */
-const STACKED_TEXT_SCALE = 1.4;
 
 interface BirthStepProps {
   position: number;
@@ -13,7 +10,7 @@ interface BirthStepProps {
 }
 
 export function BirthStep({ position, title, body }: BirthStepProps) {
-  const isStacked = useTextScale() >= STACKED_TEXT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View accessible style={[styles.step, !isStacked && styles.row]}>
       <Text variant="heading" color={colors.running} style={styles.position}>

@@ -1,15 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banners } from '@/components/layout/Banners';
-import { Screen, screenStyles } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { MainButton } from '@/components/timer/MainButton';
 import { useTimerAccent } from '@/hooks/useAccent';
 import { useAppState } from '@/hooks/useAppState';
+import { useIsStacked } from '@/hooks/useTextScale';
 import type { AppState } from '@/store/state';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
+import { ActionRow } from './ActionRow';
 import { HomeCards } from './HomeCards';
 import { HomeHeader } from './HomeHeader';
-import { IdleActions } from './IdleActions';
 import { RestPanel } from './RestPanel';
 import { RunningPanel } from './RunningPanel';
 
@@ -25,12 +26,17 @@ function selectMode({ summary, ratingContractionId }: AppState) {
 
 export function HomeScreen() {
   const accent = useTimerAccent();
+  const isStacked = useIsStacked();
   const mode = useAppState(selectMode);
   const scrollRef = useRef<ScrollView>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [mode]);
+
+  const actions = mode !== 'rating' && <ActionRow isRunning={mode === 'running'} />;
+  const fixedActions = !isStacked && actions;
   // While timing or rating, the panel fills the viewport and the cards wait just below it.
-  const minHeight = mode === 'idle' ? 0 : viewportHeight - spacing.md;
+  const viewportHeight = bodyHeight - (fixedActions ? sizes.touchTarget : 0);
+  const minHeight = mode === 'idle' ? 0 : viewportHeight - spacing.sm;
   return (
     <Screen
       accent={accent}
@@ -40,24 +46,27 @@ export function HomeScreen() {
       isScrollable={false}
       hasTabBar
     >
-      <ScrollView
-        ref={scrollRef}
-        testID="home-content"
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        contentContainerStyle={[screenStyles.content, styles.content]}
+      <View
+        style={styles.body}
+        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
       >
-        <View style={[styles.panel, { minHeight }]}>
-          <Banners />
-          {mode === 'running' ? <RunningPanel /> : <RestPanel isRating={mode === 'rating'} />}
-        </View>
-        <HomeCards />
-        <IdleActions />
-      </ScrollView>
+        <ScrollView ref={scrollRef} testID="home-content" contentContainerStyle={styles.content}>
+          <View style={[styles.panel, { minHeight }]}>
+            <Banners />
+            {mode === 'running' ? <RunningPanel /> : <RestPanel isRating={mode === 'rating'} />}
+            {isStacked && mode === 'running' && actions}
+          </View>
+          <HomeCards />
+          {isStacked && mode === 'idle' && actions}
+        </ScrollView>
+        {fixedActions}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: 0 },
+  body: { flex: 1 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   panel: { gap: spacing.sm },
 });

@@ -9,7 +9,10 @@ import { IntensityCard } from './IntensityCard';
 import { LastContractionHero } from './LastContractionHero';
 import { StatsRow } from './StatsRow';
 
-/** The top of Home between contractions. The curve, then the averages, give way to what needs an answer. */
+/**
+ * The top of Home between contractions. The curve, then the averages, give way to what needs an
+ * answer; where space is short, prompts come first.
+ */
 export function RestPanel({ isRating }: { isRating: boolean }) {
   const isStacked = useIsStacked();
   const latest = useAppState((state) => state.summary.latest);
@@ -25,16 +28,20 @@ export function RestPanel({ isRating }: { isRating: boolean }) {
   }
   const hasPrompt = hasAlert || isDormant || latest.isDurationUnreliable;
   const hasRoomForStats = !isRating || !(hasAlert || isStacked);
-  const stats = hasRoomForStats && <StatsRow />;
-  return (
+  const prompts = (
     <>
-      <LastContractionHero contraction={latest} isRating={isRating} />
-      {hasRoomForStats && !hasPrompt && <ContractionCurve />}
-      {!isStacked && stats}
       <AlertCard />
       {latest.isDurationUnreliable && <AutoStoppedNotice contractionId={latest.id} />}
       {isDormant && <DormantPrompt />}
-      {isStacked && stats}
+    </>
+  );
+  return (
+    <>
+      {isStacked && prompts}
+      <LastContractionHero contraction={latest} isRating={isRating} />
+      {hasRoomForStats && !hasPrompt && <ContractionCurve />}
+      {hasRoomForStats && <StatsRow />}
+      {!isStacked && prompts}
       {isRating && <IntensityCard key={latest.id} contractionId={latest.id} />}
     </>
   );

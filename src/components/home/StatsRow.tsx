@@ -52,7 +52,7 @@ export function StatsRow() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingBottom: 2 },
+  row: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.track },
   listItem: {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListeningIndicator } from '@/components/handsFree/ListeningIndicator';
 import { NightSky } from '@/components/ui/NightSky';
+import { RevealingScrollView } from '@/components/ui/RevealingScrollView';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { colors, spacing } from '@/theme/tokens';
 import { Banners } from './Banners';
@@ -46,13 +47,10 @@ export function Screen({
         </View>
         <View style={styles.fill}>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[screenStyles.content, styles.stack]}
-            >
+            <RevealingScrollView contentStyle={[screenStyles.content, styles.stack]}>
               <Banners />
               {children}
-            </ScrollView>
+            </RevealingScrollView>
           ) : (
             children
           )}

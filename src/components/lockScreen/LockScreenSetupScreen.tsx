@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { openNotificationSettings } from '@/store/reminders/reminderActions';
+import { openAppSettings } from '@/store/systemSettingsActions';
 import { LockScreenIllustration } from './LockScreenIllustration';
 import { SurfaceStatusList } from './SurfaceStatusList';
 
@@ -31,7 +31,7 @@ export function LockScreenSetupScreen() {
           variant="tinted"
           icon="open-outline"
           label={t('common.openSettings')}
-          onPress={() => openNotificationSettings(runtime)}
+          onPress={() => openAppSettings(runtime)}
         />
       </StepList>
       {isAndroid ? (

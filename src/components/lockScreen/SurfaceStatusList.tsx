@@ -8,10 +8,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { requestNotificationPermission } from '@/store/notificationActions';
-import {
-  openExactAlarmSettings,
-  openNotificationSettings,
-} from '@/store/reminders/reminderActions';
+import { openExactAlarmSettings, openAppSettings } from '@/store/systemSettingsActions';
 import { colors } from '@/theme/tokens';
 import { useSurfaceStatus } from './useSurfaceStatus';
 
@@ -50,7 +47,7 @@ export function SurfaceStatusList() {
         onFix={() =>
           isAndroid && canPrompt
             ? void requestNotificationPermission(runtime)
-            : openNotificationSettings(runtime)
+            : openAppSettings(runtime)
         }
       />
       {watch && (

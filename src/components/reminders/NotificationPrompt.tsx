@@ -6,10 +6,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { logError } from '@/services/logError';
 import { requestNotificationPermission } from '@/store/notificationActions';
-import {
-  openExactAlarmSettings,
-  openNotificationSettings,
-} from '@/store/reminders/reminderActions';
+import { openExactAlarmSettings, openAppSettings } from '@/store/systemSettingsActions';
 import { colors } from '@/theme/tokens';
 
 /** Offers whatever reminders still lack: the notification permission, then exact alarms. */
@@ -20,7 +17,7 @@ export function NotificationPrompt() {
   if (permission === 'granted') return <ExactAlarmPrompt />;
   const action =
     permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: () => openNotificationSettings(runtime) }
+      ? { label: t('common.openSettings'), onPress: () => openAppSettings(runtime) }
       : {
           label: t('reminders.permission.allow'),
           onPress: () => requestNotificationPermission(runtime),

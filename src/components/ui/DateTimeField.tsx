@@ -35,7 +35,7 @@ export function DateTimeField({ value, isDateOnly, onChange, ...fieldProps }: Da
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isActive={openMode !== null}>
       <View style={styles.row}>
         {modes.map((mode) => {
           const text = (mode === 'date' ? formatDate : formatClockTime)(localizer, value);

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { useReveal } from './RevealingScrollView';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -11,11 +12,23 @@ export interface FieldProps {
   error?: string;
 }
 
-/** A form control with its label above and its hint or error below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+interface FieldFrameProps extends FieldProps {
+  /** True while the keyboard or a picker is open for this field. */
+  isActive?: boolean;
+  children: ReactNode;
+}
+
+/** A form control with its label above and its hint or error below. Scrolls into view when needed. */
+export function Field({ label, hint, error, isActive, children }: FieldFrameProps) {
+  const ref = useRef<View>(null);
+  const reveal = useReveal();
+  const hasError = Boolean(error);
   useAnnouncement(error);
+  useEffect(() => {
+    if ((hasError || isActive) && ref.current) reveal?.(ref.current);
+  }, [hasError, isActive, reveal]);
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <Text variant="overline" style={styles.text}>
         {label}
       </Text>

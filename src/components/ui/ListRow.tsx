@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { colors, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-
-/** From this text scale on, the icon gives up its width and the value moves under the title. */
-const LARGE_TEXT_SCALE = 1.4;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -31,7 +28,7 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
-  const isLargeText = useTextScale() >= LARGE_TEXT_SCALE;
+  const isLargeText = useIsLargeText();
   const valueText = value && (
     <Text variant={onPress ? 'body' : 'strong'} style={!isLargeText && styles.value}>
       {value}

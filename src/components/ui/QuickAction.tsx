@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
-    maxWidth: '100%',
+    flexShrink: 1,
   },
   label: { flexShrink: 1 },
 });

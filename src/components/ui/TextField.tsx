@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useTextScale } from '@/hooks/useTextScale';
 import { colors, spacing } from '@/theme/tokens';
 import { getScaledTextStyle } from '@/theme/typography';
@@ -11,9 +12,10 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onFocu
 
 export function TextField({ label, hint, error, onBlur, ...props }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { fontFamily, fontSize } = getScaledTextStyle('body', useTextScale());
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isActive={isFocused && isKeyboardVisible}>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -1,7 +1,6 @@
-import { STILL_GOING_MS } from '@/domain/contractions';
 import type { Unsubscribe } from '@/services/types';
 import type { Runtime } from '../runtime';
-import { selectTranslator } from '../selectors';
+import { selectIsStillGoing, selectTranslator } from '../selectors';
 import type { AppState } from '../state';
 import { speakReply, updateHandsFree } from './actions';
 import { startListener } from './startListener';
@@ -47,8 +46,4 @@ export function startHandsFreeSync(runtime: Runtime): Unsubscribe {
 function selectListenerKey({ handsFree, isForeground, data }: AppState): string | null {
   const isRequested = handsFree.isEnabled || handsFree.dryRun !== null;
   return isRequested && isForeground ? `${data.profile.language}:${handsFree.retryCount}` : null;
-}
-
-function selectIsStillGoing({ summary: { running }, now }: AppState): boolean {
-  return running !== null && now - running.startAt >= STILL_GOING_MS;
 }

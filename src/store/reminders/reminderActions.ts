@@ -4,11 +4,8 @@ import {
   type ReminderCategory,
   type ReminderChanges,
 } from '@/domain/reminders';
-import { logError } from '@/services/logError';
 import type { Runtime } from '../runtime';
-import { selectTranslator } from '../selectors';
 import type { AppState } from '../state';
-import { showToast } from '../toastActions';
 import { updateData } from '../updateData';
 
 export function changeReminder(
@@ -30,19 +27,4 @@ export function dismissReminderBanner({ store }: Runtime, category: ReminderCate
 export function selectReminderBanner({ reminders, summary }: AppState): FiredReminder | null {
   if (summary.running || summary.isDormant) return null;
   return reminders.banners.find(({ labourId }) => labourId === summary.labour?.id) ?? null;
-}
-
-export function openNotificationSettings(runtime: Runtime): void {
-  runtime.services.links.openSettings().catch((error) => reportSettingsError(runtime, error));
-}
-
-export function openExactAlarmSettings(runtime: Runtime): void {
-  runtime.services.nativeBridge
-    .openExactAlarmSettings()
-    .catch((error) => reportSettingsError(runtime, error));
-}
-
-function reportSettingsError(runtime: Runtime, error: unknown): void {
-  logError('System settings', error);
-  showToast(runtime, selectTranslator(runtime.store.getState())('reminders.settingsFailed'));
 }
