@@ -12,7 +12,9 @@ export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
 
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isDataLoaded = useAppState((state) => state.storageStatus !== 'loading');
+  const isDataLoaded = useAppState(
+    (state) => state.storageStatus !== 'loading' && state.hasReadCommandQueue,
+  );
   const hasAcceptedNotice = useAppState(selectHasAcceptedNotice);
   const isOnboarded = useAppState(selectIsOnboarded);
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null);

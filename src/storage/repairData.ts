@@ -3,6 +3,7 @@ import { createBuiltInBagItems } from '@/domain/bag';
 import { closeContraction, isRunning, sortAndLinkContractions } from '@/domain/contractions';
 import { createLabour, getActiveLabour, getLabourContractions, putLabour } from '@/domain/labours';
 import type { Contraction, Labour } from '@/domain/model';
+import { upsertById } from '@/domain/records';
 import { DEFAULT_REMINDERS } from '@/domain/reminders';
 
 /**
@@ -10,7 +11,7 @@ import { DEFAULT_REMINDERS } from '@/domain/reminders';
  * A collection that needs no repair keeps its identity.
  */
 export function repairData(data: AppData): AppData {
-  const linkedData = restoreMissingLabours(data);
+  const linkedData = restoreMissingLabours(relinkRunningContraction(data));
   return {
     ...linkedData,
     contractions: repairContractions(linkedData),
@@ -22,6 +23,16 @@ export function repairData(data: AppData): AppData {
 function addMissingRecords<T extends { id: string }>(records: T[], required: T[]): T[] {
   const missing = required.filter(({ id }) => !records.some((record) => record.id === id));
   return missing.length === 0 ? records : [...records, ...missing];
+}
+
+/** A discard can remove a labour and the next start create another, within one interrupted save. */
+function relinkRunningContraction(data: AppData): AppData {
+  const labour = getActiveLabour(data);
+  const running = data.contractions.findLast(isRunning);
+  if (!labour || !running || data.labours.some(({ id }) => id === running.labourId)) return data;
+  if (getLabourContractions(data, labour.id).length > 0) return data;
+  const relinked = { ...running, labourId: labour.id };
+  return { ...data, contractions: upsertById(data.contractions, relinked) };
 }
 
 /** Newest first, so that only the newest log can become the active labour. */

@@ -44,6 +44,8 @@ export interface AppState extends SessionState {
   storageStatus: 'loading' | 'unreadable' | 'ready' | 'deleting';
   /** The last data known to be whole in storage. */
   savedData: AppData | null;
+  /** False until the first read of the native command queue has succeeded or failed. */
+  hasReadCommandQueue: boolean;
   deviceSettings: DeviceSettings;
   isForeground: boolean;
   notificationPermission: PermissionStatus;
@@ -77,6 +79,7 @@ export function createInitialState(deviceSettings: DeviceSettings, now: number):
     now,
     storageStatus: 'loading',
     savedData: null,
+    hasReadCommandQueue: false,
     deviceSettings,
     isForeground: true,
     notificationPermission: 'undetermined',

@@ -152,10 +152,7 @@ describe('crashes', () => {
     return fakes;
   }
 
-  const commandsArbitrary = pairsArbitrary
-    .map((pairs) => pairs.flat())
-    // Known limit: a crash can restore a discarded first contraction as a flagged, empty entry.
-    .filter((commands) => applyInOrder(commands.slice(0, 2)).contractions.length === 1);
+  const commandsArbitrary = pairsArbitrary.map((pairs) => pairs.flat());
   const stepsArbitrary = fc.infiniteStream(stepArbitrary);
 
   test('a crash after any step gives the same contractions and an empty queue', async () => {

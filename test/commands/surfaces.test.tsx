@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { createFakes } from '../../dev/createFakes';
 import { addContraction, createOnboardedData } from '../../dev/scenarios/builders';
 import { NOW } from '../constants';
 import { getRowLabels, triggerRowAction } from '../history/historyQueries';
@@ -41,6 +42,18 @@ test('a labour timed by voice with the app closed alerts once and fills History'
   );
   await relaunchApp(fakes);
   expect(getDeliveredAlertIds(fakes)).toEqual(['alert.fiveOneOne']);
+});
+
+test('no button shows until a slow queue has been drained', async () => {
+  const fakes = createFakes();
+  const { readQueue } = fakes.nativeBridge;
+  await fakes.nativeBridge.queueCommand({ type: 'start', source: 'voice', issuedAt: NOW });
+  fakes.nativeBridge.readQueue = () =>
+    new Promise((resolve) => setTimeout(() => resolve(readQueue()), SECOND_MS));
+  await renderApp({ fakes });
+  expect(screen.queryByRole('button')).toBeNull();
+  await advanceTime(SECOND_MS);
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });
 
 test('fault 9: Home, the lock screen, the watch and voice agree before and after a deletion', async () => {

@@ -23,6 +23,14 @@ export function drainCommands(runtime: Runtime, commands: readonly QueuedCommand
   sendAlerts(runtime, alertTypes);
 }
 
+/**
+ * While storage is unreadable, gives `commands` their position among the updates to replay, so that
+ * a later tap cannot stop a contraction that one of them has already ended.
+ */
+export function deferCommands(runtime: Runtime, commands: readonly QueuedCommand[]): void {
+  if (commands.length > 0) updateData(runtime, (data) => applyQueuedCommands(data, commands).data);
+}
+
 function getRatableId(outcome: CommandOutcome, now: number): string | null {
   if (outcome.type !== 'stopped') return null;
   const { id, endAt, isDurationUnreliable } = outcome.contraction;

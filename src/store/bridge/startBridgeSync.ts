@@ -9,7 +9,7 @@ import { logError } from '@/services/logError';
 import type { Unsubscribe } from '@/services/types';
 import { createSerialTask } from '../createSerialTask';
 import type { Runtime } from '../runtime';
-import { drainCommands } from './drainCommands';
+import { deferCommands, drainCommands } from './drainCommands';
 
 /**
  * Drains the native command queue into the store, and commits each persisted state back as the
@@ -27,11 +27,13 @@ export function startBridgeSync(runtime: Runtime): Unsubscribe {
   async function synchronize() {
     const commands = await readCommands(runtime);
     if (isStopped) return;
-    const { storageStatus } = store.getState();
+    const { storageStatus, hasReadCommandQueue } = store.getState();
     if (storageStatus === 'loading') launchCommands = commands;
+    if (storageStatus === 'unreadable') deferCommands(runtime, commands);
+    if (storageStatus === 'ready') drainCommands(runtime, commands);
+    if (!hasReadCommandQueue) store.setState({ hasReadCommandQueue: true });
     if (storageStatus !== 'ready') return;
 
-    drainCommands(runtime, commands);
     const { data, savedData } = store.getState();
     if (data.profile.disclaimerAcceptedAt === null) {
       if (commands.length > 0) await nativeBridge.clearAll();
