@@ -23,7 +23,8 @@ export function getPendingCommands<T extends Command>(data: AppData, commands: r
     data.profile.disclaimerAcceptedAt ?? Infinity,
     ...data.labours.map(({ endedAt }) => endedAt ?? -Infinity),
   );
-  const appliedIds = new Set(data.appliedCommandIds);
+  // Ending a labour prunes its command ids, and after a clock change `acceptedFrom` may not cover them.
+  const appliedIds = new Set([...data.appliedCommandIds, ...data.contractions.map(({ id }) => id)]);
   return commands
     .filter(({ id, issuedAt }) => issuedAt >= acceptedFrom && !appliedIds.has(id))
     .sort((a, b) => a.issuedAt - b.issuedAt);
