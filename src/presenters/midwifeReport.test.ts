@@ -36,7 +36,7 @@ test('reports the pregnancy, the pattern, the strength and the waters', () => {
   const waters = { brokeAt: NOW - 10 * MINUTE_MS, colour: 'clear' } as const;
   expect(formatReport(recordWaters(data, waters, 'labour'))).toBe(
     'First baby. 39 weeks pregnant. Contractions began at 02:36. ' +
-      'They are 4 minutes apart and last 62 seconds. Strength 6 out of 10. ' +
+      'They are 4 minutes 5 seconds apart and last 62 seconds. Strength 6 out of 10. ' +
       'Waters broke at 02:50, clear.',
   );
 });
@@ -87,15 +87,15 @@ test('leaves out a duration that the app chose', () => {
   expect(formatReport(startContraction(closed, 0))).toMatch(/They are 14 minutes apart\.$/);
 });
 
-test('rounds the interval to half a minute', () => {
+test('states the interval to the second, as Home does', () => {
   expect(formatReport(addRegularSeries({ intervalSec: 155 }))).toContain(
-    '2 minutes 30 seconds apart',
+    '2 minutes 35 seconds apart',
   );
 });
 
 test('uses the past tense once timing has paused', () => {
   expect(formatReport(addRegularSeries({ lastStartAt: NOW - 45 * MINUTE_MS }))).toMatch(
-    /They were 4 minutes apart and lasted 62 seconds\. We last timed one at 02:15\.$/,
+    /They were 4 minutes 5 seconds apart and lasted 62 seconds\. We last timed one at 02:15\.$/,
   );
 });
 

@@ -9,8 +9,6 @@ import type { Translate } from '@/i18n/translator';
 import { formatSpokenDuration } from './formatDuration';
 import { formatClockTime, formatDay } from './formatTime';
 
-const INTERVAL_STEP_SEC = 30;
-
 /** What to read aloud on the phone. It states only what the user has entered or timed. */
 export function formatMidwifeReport(
   localizer: Localizer,
@@ -75,8 +73,7 @@ function describeRhythm(t: Translate, averages: Averages, tense: 'present' | 'pa
   if (intervalSec === null) {
     return duration ? t('help.report.oneWithDuration', { duration }) : t('help.report.one');
   }
-  const stepCount = Math.max(1, Math.round(intervalSec / INTERVAL_STEP_SEC));
-  const interval = formatSpokenDuration(t, stepCount * INTERVAL_STEP_SEC);
+  const interval = formatSpokenDuration(t, intervalSec);
   return duration
     ? t(`help.report.rhythm.${tense}`, { interval, duration })
     : t(`help.report.interval.${tense}`, { interval });

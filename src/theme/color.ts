@@ -22,7 +22,8 @@ export function mixColor(color: string, alpha: number, background: string = colo
   return `#${channels.map(formatChannel).join('')}`;
 }
 
-/** The fill of a tinted card. Mixing over the neutral page colour keeps warm tints from turning grey. */
-export function getTintColor(color: string): string {
-  return mixColor(color, 0.14, colors.pageBottom);
+/** The fill of a tinted surface. A warm colour mixes over the neutral page, since navy turns it grey. */
+export function getTintColor(color: string, alpha = 0.13): string {
+  const [red = 0, , blue = 0] = getChannels(color);
+  return mixColor(color, alpha, red > blue ? colors.pageBottom : colors.card);
 }

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { mixColor, withAlpha } from '@/theme/color';
+import { getTintColor, mixColor, withAlpha } from '@/theme/color';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -51,7 +51,7 @@ function getButtonColors(variant: ButtonVariant, accent: string) {
       return { backgroundColor: accent, borderColor: accent, color: colors.textOnAccent };
     case 'tinted':
       return {
-        backgroundColor: mixColor(accent, 0.18),
+        backgroundColor: getTintColor(accent, 0.2),
         borderColor: mixColor(accent, 0.42),
         color: colors.text,
       };

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });
