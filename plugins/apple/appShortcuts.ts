@@ -40,7 +40,7 @@ function buildSwiftShortcut(name: ShortcutName): string {
       phrases: [
 ${phrases.map((phrase) => `        "${phrase}",`).join('\n')}
       ],
-      shortTitle: "apple.intents.${name}",
+      shortTitle: "intents.${name}",
       systemImageName: "${SHORTCUTS[name].symbolName}")`;
 }
 

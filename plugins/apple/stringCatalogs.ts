@@ -63,7 +63,14 @@ export function buildCatalog(entries: CatalogEntry[]): string {
 
 export function buildLocalizableCatalog(): string {
   const formatArguments = { duration: '%@', time: '%@' };
-  return buildCatalog(SWIFT_KEYS.map((key) => [key, (t) => t(key, formatArguments)]));
+  return buildCatalog(
+    SWIFT_KEYS.map((key) => [getCatalogKey(key), (t) => t(key, formatArguments)]),
+  );
+}
+
+/** A title's key is in the App Intents metadata, where App Store Connect rejects "apple" (ITMS-90626). */
+function getCatalogKey(key: string): string {
+  return key.replace(/^apple\.(?=intents\.)/, '');
 }
 
 export function buildInfoPlistCatalog(): string {

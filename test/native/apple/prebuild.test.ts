@@ -145,6 +145,18 @@ describe('localisation', () => {
       expect(phrases.filter((text) => text.split('${applicationName}').length !== 2)).toEqual([]);
     });
 
+    test('no title, title key or phrase has a word that App Store Connect rejects', () => {
+      const source = findSourceFiles('.swift').map(readSourceFile).join('\n');
+      const provider = project.readText(`${fileDirectory}/AppShortcuts.swift`);
+      const keyPattern = /(?<=(?:LocalizedStringResource =|shortTitle:) ")[^"]+/g;
+      const titleKeys = `${source}${provider}`.match(keyPattern) ?? [];
+      expect(titleKeys).not.toHaveLength(0);
+      const strings = project.readCatalog(`${fileDirectory}/Localizable.xcstrings`);
+      expect(Object.keys(strings)).toEqual(expect.arrayContaining(titleKeys));
+      const titles = titleKeys.map((key) => [key, strings[key]]);
+      expect(JSON.stringify([titles, readEntries()])).not.toMatch(/apple|siri|iphone/i);
+    });
+
     test('the provider has the English phrases, and the first of each is its key', () => {
       const source = project.readText(`${fileDirectory}/AppShortcuts.swift`);
       const literals = source.replaceAll('\\(.', '${').replaceAll('Name)', 'Name}');
