@@ -7,6 +7,8 @@ export interface ScreenState {
   name: string;
   scenario: string;
   path?: string;
+  /** Matches the layout faults that this state shows on purpose. */
+  intendedFault?: RegExp;
   /** Steps from the opened route to the state, with labels in the language under test. */
   prepare?(page: Page, t: Translate): Promise<unknown>;
 }

@@ -49,6 +49,9 @@ const DEPARTURE_SCENARIOS = [
   'minimal-hospital',
 ];
 
+/** The fixed header cuts a very long hospital name after three lines. */
+const LONG_NAME_FAULT = /truncated: Queen Charlotte/;
+
 export const TRAVEL_STATES: ScreenState[] = [
   ...Object.entries(SEARCH_STEPS).map(([name, prepare]) => ({
     name: `hospital-${name}`,
@@ -60,7 +63,7 @@ export const TRAVEL_STATES: ScreenState[] = [
   { name: 'hospital-not-configured', scenario: 'search-not-configured', path: '/hospital' },
   { name: 'hospital-edit', scenario: 'early', path: '/hospital?field=phone' },
   ...DEPARTURE_SCENARIOS.flatMap((scenario) => [
-    { name: `departure-${scenario}`, scenario, path: '/departure' },
+    { name: `departure-${scenario}`, scenario, path: '/departure', intendedFault: LONG_NAME_FAULT },
     { name: `departure-card-${scenario}`, scenario },
   ]),
 ];

@@ -7,6 +7,9 @@ import { BackButton } from './BackButton';
 import { HeaderRow } from './HeaderRow';
 import { Screen, type ScreenProps } from './Screen';
 
+/** A longer title, such as a hospital's name, is set smaller. */
+const MAX_HEADING_LENGTH = 24;
+
 interface DetailScreenProps extends Omit<ScreenProps, 'header' | 'hasTabBar'> {
   title: string;
   /** Shown at the right of the title. */
@@ -27,7 +30,7 @@ export function DetailScreen({
   const header = (
     <HeaderRow leading={<BackButton />} trailing={headerAction}>
       <Text
-        variant={isStacked ? 'subheading' : 'heading'}
+        variant={isStacked || title.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
         maxScale={1.2}
         role="heading"
         numberOfLines={3}
