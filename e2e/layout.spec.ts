@@ -7,7 +7,9 @@ for (const variant of VARIANTS) {
   test.describe(variant.name, () => {
     test.use({ locale: variant.locale });
     for (const state of SCREEN_STATES) {
-      test(`${state.name} has no overflow, small target or unlabelled control`, async ({ page }) => {
+      test(`${state.name} has no overflow, small target or unlabelled control`, async ({
+        page,
+      }) => {
         const pageErrors: Error[] = [];
         page.on('pageerror', (error) => pageErrors.push(error));
         await openPreview(page, state, variant);

@@ -19,7 +19,13 @@ export interface Variant {
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
-export const DEFAULT_VARIANT: Variant = { name: 'en', ...LARGE_PHONE, language: 'en', locale: 'en-GB', textScale: 1 };
+export const DEFAULT_VARIANT: Variant = {
+  name: 'en',
+  ...LARGE_PHONE,
+  language: 'en',
+  locale: 'en-GB',
+  textScale: 1,
+};
 
 export const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
@@ -32,7 +38,11 @@ export const VARIANTS: Variant[] = [
 /** Photographed on request, and left out of the layout checks for their run time. */
 export const EXTRA_VARIANTS: Variant[] = [
   { name: 'en-12h', ...LARGE_PHONE, language: 'en', locale: 'en-US', textScale: 1 },
-  ...(['es', 'fr', 'pt'] as const).map((language) => ({ ...DEFAULT_VARIANT, name: language, language })),
+  ...(['es', 'fr', 'pt'] as const).map((language) => ({
+    ...DEFAULT_VARIANT,
+    name: language,
+    language,
+  })),
 ];
 
 /** Opens the preview with a phone's safe areas and a clock that starts at `PREVIEW_NOW`. */

@@ -43,7 +43,7 @@ export const HISTORY_STATES: ScreenState[] = [
   },
   {
     name: 'history-swiped',
- intendedFault: /overflows/,
+    intendedFault: /overflows/,
     scenario: 'active',
     path,
     prepare: (page) => swipeLeft(page, getNewestRow(page)),

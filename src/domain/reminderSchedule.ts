@@ -60,17 +60,25 @@ function getOccurrences(reminder: Reminder, pattern: ContractionPattern): Remind
   const cutoffAt = (lastStartAt ?? episodeStartAt) + EPISODE_GAP_MS;
   const occurrences: ReminderOccurrence[] = [];
   let dueAt = Math.max(episodeStartAt, lastFiredAt ?? 0, restartedAt ?? 0) + intervalMs;
+  let deliverAt = dueAt;
+  // Occurrences and contractions are both in time order, so one pass over the log serves them all.
+  let index = 0;
   while (dueAt <= cutoffAt) {
-    const deliverAt = contractions.reduce(deferPastContraction, dueAt);
+    const contraction = contractions[index];
+    if (contraction && contraction.startAt < deliverAt) {
+      deliverAt = Math.max(deliverAt, getReleaseAt(contraction));
+      index += 1;
+      continue;
+    }
     const id = `${category}.${dueAt}`;
     occurrences.push({ id, labourId: labour.id, category, dueAt, deliverAt });
     dueAt = deliverAt + intervalMs;
+    deliverAt = dueAt;
   }
   return occurrences;
 }
 
 /** A running contraction counts until its automatic end, in case no Stop ever comes. */
-function deferPastContraction(at: number, { startAt, endAt }: Contraction): number {
-  const releaseAt = (endAt ?? startAt + MAX_DURATION_MS) + STOP_DELAY_MS;
-  return startAt < at && at < releaseAt ? releaseAt : at;
+function getReleaseAt({ startAt, endAt }: Contraction): number {
+  return (endAt ?? startAt + MAX_DURATION_MS) + STOP_DELAY_MS;
 }

@@ -1,3 +1,4 @@
+import type { AppState } from '@/store/state';
 import { colors } from '@/theme/tokens';
 import { useAppState } from './useAppState';
 
@@ -7,6 +8,10 @@ export function usePhaseAccent(): string {
 }
 
 /** The colour of the timer: the running colour during a contraction, else the phase's. */
+export function selectTimerAccent({ summary }: AppState): string {
+  return colors[summary.running ? 'running' : summary.phase];
+}
+
 export function useTimerAccent(): string {
-  return colors[useAppState(({ summary }) => (summary.running ? 'running' : summary.phase))];
+  return useAppState(selectTimerAccent);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banners } from '@/components/layout/Banners';
+import { DeferredAppState } from '@/components/layout/DeferredAppState';
 import { Screen } from '@/components/layout/Screen';
 import { MainButton } from '@/components/timer/MainButton';
 import { useTimerAccent } from '@/hooks/useAccent';
@@ -25,6 +26,14 @@ function selectMode({ summary, ratingContractionId }: AppState) {
 }
 
 export function HomeScreen() {
+  return (
+    <DeferredAppState>
+      <HomeContent />
+    </DeferredAppState>
+  );
+}
+
+function HomeContent() {
   const accent = useTimerAccent();
   const isStacked = useIsStacked();
   const mode = useAppState(selectMode);

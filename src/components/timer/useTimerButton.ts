@@ -1,15 +1,15 @@
-import { useTimerAccent } from '@/hooks/useAccent';
-import { useAppState } from '@/hooks/useAppState';
+import { useStore } from 'zustand';
+import { selectTimerAccent } from '@/hooks/useAccent';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
 import { pressTimerButton } from '@/store/timerActions';
 
-/** What the main button and the mini timer bar's button share. */
+/** What the main button and the mini timer bar's button share. Its state is never deferred. */
 export function useTimerButton() {
   const runtime = useRuntime();
   const { t } = useLocalizer();
-  const accent = useTimerAccent();
-  const type = useAppState((state) => (state.summary.running ? 'stop' : 'start'));
+  const accent = useStore(runtime.store, selectTimerAccent);
+  const type = useStore(runtime.store, (state) => (state.summary.running ? 'stop' : 'start'));
   return {
     type,
     accent,

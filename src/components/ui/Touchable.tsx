@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -22,39 +22,44 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** The base of every control: labelled, at least 48 pt square, and visibly pressed. */
 export function Touchable({ label, role = 'button', style, disabled, ...props }: TouchableProps) {
   const pressedScale = useIsReducedMotion() ? 1 : motion.pressScale;
-  const [progress] = useState(() => new Animated.Value(0));
-  const pressIn = Animated.timing(progress, {
-    toValue: 1,
-    duration: motion.pressMs,
-    useNativeDriver: true,
-  });
-  const release = Animated.spring(progress, {
-    toValue: 0,
-    damping: 20,
-    stiffness: 300,
-    useNativeDriver: true,
-  });
-  const feedbackStyle = {
-    opacity: disabled
-      ? 0.45
-      : progress.interpolate({ inputRange: [0, 1], outputRange: [1, 0.8], extrapolate: 'clamp' }),
-    transform: [
-      { scale: progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedScale] }) },
-    ],
-  };
+  const feedback = useMemo(() => createPressFeedback(pressedScale), [pressedScale]);
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPressIn={() => pressIn.start()}
-      onPressOut={() => release.start()}
-      style={[styles.target, style, feedbackStyle]}
+      onPressIn={feedback.press}
+      onPressOut={feedback.release}
+      style={[styles.target, style, disabled ? styles.disabled : feedback.style]}
       {...props}
     />
   );
 }
 
+function createPressFeedback(pressedScale: number) {
+  const progress = new Animated.Value(0);
+  const interpolateTo = (pressedValue: number) =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  return {
+    style: { opacity: interpolateTo(0.8), transform: [{ scale: interpolateTo(pressedScale) }] },
+    press: () =>
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: motion.pressMs,
+        useNativeDriver: true,
+      }).start(),
+    release: () =>
+      Animated.spring(progress, {
+        toValue: 0,
+        damping: 20,
+        stiffness: 300,
+        overshootClamping: true,
+        useNativeDriver: true,
+      }).start(),
+  };
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  disabled: { opacity: 0.45 },
 });
