@@ -5,9 +5,10 @@ process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 
 const config = getDefaultConfig(__dirname);
 
-// Evaluates each module at first use, which keeps forms, sheets and HTTP out of the launch path.
+// Inline requires evaluate each module at first use, which keeps forms, sheets and HTTP out of the
+// launch path. Babel's import transform, React Native's default, emits less bytecode than Expo's.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = config;

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { AppData } from '@/domain/appData';
 import { RECORD_SCHEMAS, type CollectionName } from './collections';
+import { RECORD_OPTIONS } from './schemas/common';
 
 export const FORMAT_VERSION = 1;
 
@@ -15,7 +16,7 @@ const documentSchema = Joi.object<StoredDocument>({
   version: Joi.valid(FORMAT_VERSION).required(),
   records: Joi.array().required(),
   appliedCommandIds: Joi.array(),
-}).prefs({ convert: false });
+});
 
 interface DecodedDocument {
   /** The properties of `AppData` that the document supplies. */
@@ -43,7 +44,9 @@ export function decodeDocument(
   const document = parseDocument(text);
   if (!document) return { values: {}, isCorrupt: true };
   const schema = RECORD_SCHEMAS[name];
-  const records = document.records.filter((record) => !schema.validate(record).error);
+  const records = document.records.filter(
+    (record) => !schema.validate(record, RECORD_OPTIONS).error,
+  );
   const value = Array.isArray(defaults[name]) ? records : (records[0] ?? defaults[name]);
   const values: Partial<AppData> = { [name]: value };
   if (name === 'contractions') {
@@ -56,7 +59,7 @@ export function decodeDocument(
 
 function parseDocument(text: string): StoredDocument | null {
   try {
-    const { value, error } = documentSchema.validate(JSON.parse(text));
+    const { value, error } = documentSchema.validate(JSON.parse(text), { convert: false });
     return error ? null : value;
   } catch {
     return null;

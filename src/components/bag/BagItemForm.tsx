@@ -1,10 +1,10 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { navigateBack } from '@/components/layout/BackButton';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -33,7 +33,7 @@ export function BagItemForm({ item }: { item: CustomBagItem | null }) {
   );
   const { control, handleSubmit, formState } = useForm<BagItemFields>({
     defaultValues: { label: item?.label ?? '', group: item?.group ?? 'labouringPerson' },
-    resolver: joiResolver(createBagItemFormSchema(t)),
+    resolver: createJoiResolver(createBagItemFormSchema(t)),
   });
   const { field: groupField } = useController({ control, name: 'group' });
   const submit = handleSubmit((fields) => {

@@ -1,9 +1,9 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
 import { navigateBack } from '@/components/layout/BackButton';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Button } from '@/components/ui/Button';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -37,7 +37,7 @@ export function EmergencyNumberScreen() {
   );
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { phoneNumber },
-    resolver: joiResolver(createFormSchema(t)),
+    resolver: createJoiResolver(createFormSchema(t)),
   });
   const save = handleSubmit((values) => {
     saveEmergencyNumber(runtime, values.phoneNumber);

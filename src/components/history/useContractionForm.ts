@@ -1,7 +1,7 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { navigateBack } from '@/components/layout/BackButton';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { validateEntry } from '@/domain/editing';
 import { suggestMissedContraction } from '@/domain/missedContraction';
 import type { CompletedContraction } from '@/domain/model';
@@ -31,7 +31,7 @@ export function useContractionForm(stored: CompletedContraction | null) {
   });
   const { control, handleSubmit, reset, setError } = useForm<ContractionFormValues>({
     defaultValues: getFormValues(initial),
-    resolver: joiResolver(createContractionFormSchema(t)),
+    resolver: createJoiResolver(createContractionFormSchema(t)),
   });
 
   const saveContraction = handleSubmit((form) => {

@@ -1,6 +1,6 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { useState } from 'react';
-import { useForm, type Control, type Resolver } from 'react-hook-form';
+import { useForm, type Control } from 'react-hook-form';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { isDifferentSite, type HospitalMatch } from '@/domain/hospital';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -15,8 +15,6 @@ import {
 } from './hospitalFormSchema';
 
 export type HospitalFormControl = Control<HospitalFormValues, unknown, HospitalFormOutput>;
-type HospitalFormResolver = Resolver<HospitalFormValues, unknown, HospitalFormOutput>;
-
 export function useHospitalForm(onSaved: () => void) {
   const runtime = useRuntime();
   const localizer = useLocalizer();
@@ -24,8 +22,9 @@ export function useHospitalForm(onSaved: () => void) {
   const [selectedMatch, setSelectedMatch] = useState<HospitalMatch | null>(null);
   const { control, formState, getValues, setValue, handleSubmit } = useForm({
     defaultValues: getFormValues(hospital),
-    // joiResolver is typed as returning its input, although the schema converts it.
-    resolver: joiResolver(createHospitalFormSchema(localizer)) as HospitalFormResolver,
+    resolver: createJoiResolver<HospitalFormValues, HospitalFormOutput>(
+      createHospitalFormSchema(localizer),
+    ),
   });
   const { isDirty, dirtyFields, isSubmitted } = formState;
 

@@ -17,7 +17,7 @@ export function ToastHost() {
   useAnnouncement(toast?.message);
   if (!toast) return null;
   return (
-    <FadeIn style={[styles.toast, !isStacked && styles.row]}>
+    <FadeIn testID="toast" style={[styles.toast, !isStacked && styles.row]}>
       <Text variant="label" role="alert" maxScale={1.5} style={!isStacked && styles.message}>
         {toast.message}
       </Text>

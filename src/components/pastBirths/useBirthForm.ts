@@ -1,7 +1,7 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
 import { createHoursSchema } from '@/components/profile/createHoursSchema';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { validateBirthTimes, type BirthTimes } from '@/domain/labourEnd';
 import { PREVIOUS_LABOUR_HOURS_RANGE } from '@/domain/profile';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -20,7 +20,7 @@ export function useBirthForm(defaultValues: BirthFormValues) {
   const { clock } = useRuntime().services;
   return useForm<BirthFormValues>({
     defaultValues,
-    resolver: joiResolver(createBirthFormSchema(localizer, () => clock.getNow())),
+    resolver: createJoiResolver(createBirthFormSchema(localizer, () => clock.getNow())),
   });
 }
 

@@ -1,9 +1,9 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { parseDecimal } from '@/domain/parseDecimal';
 import { getProfileAnswers, type ProfileAnswers } from '@/domain/profile';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -66,7 +66,7 @@ export function useProfileForm(onSaved: () => void) {
   const { data, now } = runtime.store.getState();
   const { control, handleSubmit } = useForm<ProfileFormValues>({
     defaultValues: getFormValues(localizer, getProfileAnswers(data), now),
-    resolver: joiResolver(createProfileSchema(localizer, now)),
+    resolver: createJoiResolver(createProfileSchema(localizer, now)),
   });
   const save = handleSubmit((values) => {
     saveProfile(runtime, {

@@ -1,10 +1,10 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { Controller, useForm } from 'react-hook-form';
 import { navigateBack } from '@/components/layout/BackButton';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { createJoiResolver } from '@/components/ui/createJoiResolver';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -41,7 +41,8 @@ export function WatersScreen() {
   const { control, handleSubmit, reset } = useForm<Waters>({
     // No colour is preselected: a hurried Save must not record unclear waters as clear.
     defaultValues: waters ?? { brokeAt: clock.getNow() },
-    resolver: (...args) => joiResolver(createWatersSchema(t, clock.getNow()))(...args),
+    resolver: (...args) =>
+      createJoiResolver<Waters>(createWatersSchema(t, clock.getNow()))(...args),
   });
   const save = handleSubmit((values) => {
     saveWaters(runtime, values);
