@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import { systemDevice, type Device } from '@/services/device';
+import { systemDevice, type Device, type DeviceSettings } from '@/services/device';
 import type { Services } from '@/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import type { Fakes } from './createFakes';
@@ -24,12 +24,22 @@ export async function createDevServices(fakes: Fakes): Promise<Services> {
 /** The real device, which also reports the foreground changes that the dev panel simulates. */
 function combineDevices(fakes: Fakes): Device {
   return {
-    getSettings: systemDevice.getSettings,
+    getSettings: Platform.OS === 'web' ? getBrowserSettings : systemDevice.getSettings,
     addForegroundListener(listener) {
       const removeListeners = [systemDevice, fakes.device].map((device) =>
         device.addForegroundListener(listener),
       );
       return () => removeListeners.forEach((remove) => remove());
     },
+  };
+}
+
+/** expo-localization reports no clock format in a browser, so the preview takes it from the locale. */
+function getBrowserSettings(): DeviceSettings {
+  const locale = new Intl.Locale(navigator.language).maximize();
+  return {
+    languageTags: [...navigator.languages],
+    regionCode: locale.region ?? null,
+    uses24HourClock: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
   };
 }

@@ -10,7 +10,7 @@ import { MINUTE_MS } from './time';
 const PRETERM_DAY_COUNT = 21;
 const FREQUENT = { count: 6, spanMs: 10 * MINUTE_MS };
 const LONG_DURATION_SEC = 120;
-export const FIVE_ONE_ONE = { count: 10, intervalSec: 300, durationSec: 60 };
+const FIVE_ONE_ONE = { count: 10, intervalSec: 300, durationSec: 60 };
 const REGULAR = {
   durationSec: 45,
   firstBaby: { count: 10, intervalSec: 300 },

@@ -3,7 +3,7 @@ import type { WeatherCache, WeatherSeverity } from './model';
 import { HOUR_MS } from './time';
 
 export const PREPARATION_MIN = 15;
-export const WEATHER_EXPIRY_MS = 3 * HOUR_MS;
+const WEATHER_EXPIRY_MS = 3 * HOUR_MS;
 const DEFAULT_WEATHER_BUFFER_MIN = 10;
 const WEATHER_BUFFER_MIN: Record<WeatherSeverity, number> = { none: 0, moderate: 10, severe: 20 };
 const TRAFFIC_RATIO = 0.25;

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { Prediction } from '@/domain/model';
 import type { Localizer } from '@/i18n/localizer';
-import { formatClockTime, formatDay, formatDayAndTime, roundEstimate } from './formatTime';
+import { formatClockRange, formatDay, formatDayAndTime, roundEstimate } from './formatTime';
 
 export interface EtaText {
   /** `08:00–14:25`. */
@@ -18,7 +18,7 @@ export function getEtaText(localizer: Localizer, prediction: Prediction, now: nu
   const bounds = [earliest, latest];
   const dayNames = new Set(bounds.map((at) => formatDay(localizer, at, now)));
   return {
-    range: bounds.map((at) => formatClockTime(localizer, at)).join('–'),
+    range: formatClockRange(localizer, earliest, latest),
     days: bounds.every((at) => isSameDay(at, now)) ? null : [...dayNames].join(' – '),
     label: localizer.t('eta.rangeLabel', {
       earliest: formatDayAndTime(localizer, earliest, now),

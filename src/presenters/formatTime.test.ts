@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@/domain/time';
 import { createLocalizer } from '@/i18n/localizer';
 import { NOW } from '../../test/constants';
 import { getEtaText } from './etaText';
 import { formatSpokenDuration, formatStopwatch } from './formatDuration';
-import { formatClockTime } from './formatTime';
+import { formatClockRange, formatClockTime } from './formatTime';
 
 const english = createLocalizer('en', true);
 
@@ -47,4 +48,14 @@ test('an estimate is rounded to 5 min and names the days when it leaves today', 
     range: '21:00–03:30',
     days: 'Today – Tomorrow',
   });
+});
+
+test.each([
+  [4, '3:00–7:00\u00a0am'],
+  [10, '3:00\u00a0am–1:00\u00a0pm'],
+  [22, '3:00\u00a0am–1:00\u00a0am'],
+])('a 12-hour range of %i h reads %s', (hours, expectedText) => {
+  expect(formatClockRange(createLocalizer('en', false), NOW, NOW + hours * HOUR_MS)).toBe(
+    expectedText,
+  );
 });

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { MINUTE_MS } from '@/domain/time';
 import { LANGUAGE_TAGS } from '@/i18n/languages';
 import type { Localizer } from '@/i18n/localizer';
@@ -14,6 +15,14 @@ export function formatClockTime({ t, uses24HourClock }: Localizer, at: number): 
   if (uses24HourClock) return t('format.clock24', { hours: padTwoDigits(hours), minutes });
   const time = `${hours % 12 || 12}:${minutes}`;
   return t(hours < 12 ? 'format.clockAm' : 'format.clockPm', { time });
+}
+
+/** `08:00–14:25`, `8:00 am–2:25 pm`, or `6:10–10:10 am` within one half of a day. */
+export function formatClockRange(localizer: Localizer, startAt: number, endAt: number): string {
+  const [start = '', end = ''] = [startAt, endAt].map((at) => formatClockTime(localizer, at));
+  const dayPeriod = end.match(/\D*$/)?.[0] ?? '';
+  const isSamePeriod = isSameDay(startAt, endAt) && start.endsWith(dayPeriod);
+  return `${isSamePeriod ? start.replace(dayPeriod, '') : start}–${end}`;
 }
 
 /** `Today`, `Tomorrow`, `Yesterday` or `Sat 4 Aug`. */

@@ -3,7 +3,7 @@ import type { AppData } from '@/domain/appData';
 import { RECORD_SCHEMAS, type CollectionName } from './collections';
 import { RECORD_OPTIONS } from './schemas/common';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 interface StoredDocument {
   version: number;

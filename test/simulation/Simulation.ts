@@ -1,5 +1,5 @@
 import type { AppData } from '@/domain/appData';
-import type { Contraction } from '@/domain/model';
+import type { Command, Contraction } from '@/domain/model';
 import { createFakes } from '../../dev/createFakes';
 import { createMemoryStorage } from '../../dev/fakeStorage';
 import { createOnboardedData, SAMPLE_HOSPITAL } from '../../dev/scenarios/builders';
@@ -22,8 +22,8 @@ export class Simulation {
   /** The model: contractions that the user has deleted, and those whose deletion reached storage. */
   private readonly deletedIds = new Set<string>();
   private readonly erasedIds = new Set<string>();
-  /** The model: contractions that a spoken reply has confirmed. */
-  readonly confirmedIds = new Set<string>();
+  /** The model: the stop time of each contraction that a spoken reply has confirmed. */
+  private readonly confirmedStops = new Map<string, number>();
 
   async start(): Promise<void> {
     await replaceStoredData(this.disk, { ...createOnboardedData(), hospital: SAMPLE_HOSPITAL });
@@ -58,6 +58,18 @@ export class Simulation {
 
   recordEdit(id: string, { startAt, endAt }: Span): void {
     this.editedSpans.push({ id, startAt, endAt });
+  }
+
+  recordConfirmation(id: string, stopAt: number): void {
+    this.confirmedStops.set(id, stopAt);
+  }
+
+  /** The queue is applied in time order, so a command stamped earlier can merge with an unsaved one. */
+  sendCommand(command: Command): Promise<string | null> {
+    for (const [id, stopAt] of this.confirmedStops) {
+      if (command.issuedAt <= stopAt) this.confirmedStops.delete(id);
+    }
+    return this.fakes.nativeBridge.sendCommand(command);
   }
 
   recordDeletion(id: string): void {
@@ -103,7 +115,7 @@ export class Simulation {
     await jest.advanceTimersByTimeAsync(10);
     const { contractions } = await this.verifyStorage();
     const storedIds = new Set(contractions.map(({ id }) => id));
-    const missingIds = [...this.confirmedIds].filter(
+    const missingIds = [...this.confirmedStops.keys()].filter(
       (id) => !storedIds.has(id) && !this.deletedIds.has(id),
     );
     expect(missingIds).toEqual([]);

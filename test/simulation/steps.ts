@@ -31,8 +31,8 @@ async function pickContraction(simulation: Simulation, index: number) {
   return { app, contraction: completed[index % completed.length] };
 }
 
-async function sendCommands({ fakes }: Simulation, commands: Command[]) {
-  for (const command of commands) await fakes.nativeBridge.sendCommand(command);
+async function sendCommands(simulation: Simulation, commands: Command[]) {
+  for (const command of commands) await simulation.sendCommand(command);
 }
 
 /** Everything that can happen to the app. `value` is a random integer from 0 to 999. */
@@ -48,14 +48,13 @@ export const STEPS = {
     simulation.kill();
   },
   async timeByVoice(simulation, value) {
-    const { nativeBridge } = simulation.fakes;
     const wasHealthy = simulation.isHealthy();
     const start = createCommand('start', Date.now(), 'voice');
-    const startReply = await nativeBridge.sendCommand(start);
+    const startReply = await simulation.sendCommand(start);
     await shiftClock(simulation, 5 + (value % 120));
-    const stopReply = await nativeBridge.sendCommand(createCommand('stop', Date.now(), 'voice'));
+    const stopReply = await simulation.sendCommand(createCommand('stop', Date.now(), 'voice'));
     if (wasHealthy && startReply === 'Timing.' && stopReply?.startsWith('That one lasted')) {
-      simulation.confirmedIds.add(start.id);
+      simulation.recordConfirmation(start.id, Date.now());
     }
   },
   sendWatchPress: (simulation, value) =>

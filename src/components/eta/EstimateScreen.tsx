@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CallUnitButton } from '@/components/help/CallUnitButton';
 import { DetailScreen } from '@/components/layout/DetailScreen';
+import { ClockText } from '@/components/ui/ClockText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -38,9 +39,7 @@ export function EstimateScreen() {
             <Text variant="overline" isCentered>
               {eta.days ?? t('format.today')}
             </Text>
-            <Text variant={isStacked ? 'title' : 'figure'} isCentered>
-              {eta.range}
-            </Text>
+            <ClockText variant={isStacked ? 'title' : 'figure'} text={eta.range} isCentered />
           </View>
           {eta.staleNote && <Text isCentered>{eta.staleNote}</Text>}
           <Notice icon="information-circle-outline" color={accent} message={t('eta.caution')} />

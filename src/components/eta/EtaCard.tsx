@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
+import { ClockText } from '@/components/ui/ClockText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { usePhaseAccent } from '@/hooks/useAccent';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { colors } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 import { useEta } from './useEta';
 
 function openEstimate() {
@@ -42,7 +43,7 @@ export function EtaCard() {
   return (
     <PressableCard label={label} onPress={openEstimate} style={styles.card}>
       <Text variant="overline">{title}</Text>
-      <Text variant="subheading">{eta.range}</Text>
+      <ClockText variant="subheading" text={eta.range} style={styles.range} />
       {eta.days && (
         <Text variant="caption" color={colors.textSecondary}>
           {eta.days}
@@ -61,5 +62,7 @@ export function EtaCard() {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 4 },
+  // Runs into the card's padding rather than wrapping `8:00 am–2:20 pm`.
+  range: { marginRight: -spacing.sm, maxWidth: '110%' },
   bar: { paddingVertical: 4 },
 });

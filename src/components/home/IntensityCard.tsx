@@ -9,6 +9,7 @@ import { getIntensities, INTENSITY_RANGE } from '@/domain/contractions';
 import { usePhaseAccent } from '@/hooks/useAccent';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useIsStacked } from '@/hooks/useTextScale';
 import { saveIntensity, skipIntensity } from '@/store/homeActions';
 import { spacing } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ export function IntensityCard({ contractionId }: { contractionId: string }) {
   const runtime = useRuntime();
   const { t } = useLocalizer();
   const accent = usePhaseAccent();
+  const isStacked = useIsStacked();
   const [value, setValue] = useState(
     () => getIntensities(runtime.store.getState().summary.completed).at(-1) ?? FIRST_INTENSITY,
   );
@@ -30,7 +32,7 @@ export function IntensityCard({ contractionId }: { contractionId: string }) {
             <Text variant="strong" role="heading">
               {t('home.intensity.title')}
             </Text>
-            <Text variant="caption">{t('home.intensity.hint')}</Text>
+            {!isStacked && <Text variant="caption">{t('home.intensity.hint')}</Text>}
           </View>
           <Text variant="figure" color={accent} aria-hidden>
             {value}

@@ -35,7 +35,7 @@ export function Digits({ text, label, variant, color, maxScale = Infinity, testI
             color={color}
             maxScale={maxScale}
             isCentered
-            style={{ minWidth: fontSize }}
+            style={{ width: fontSize, maxWidth: fontSize }}
           >
             {character}
           </Text>

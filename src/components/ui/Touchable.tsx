@@ -21,8 +21,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The base of every control: labelled, at least 48 pt square, and visibly pressed. */
 export function Touchable({ label, role = 'button', style, disabled, ...props }: TouchableProps) {
-  const pressedScale = useIsReducedMotion() ? 1 : motion.pressScale;
-  const feedback = useMemo(() => createPressFeedback(pressedScale), [pressedScale]);
+  const isReducedMotion = useIsReducedMotion();
+  const feedback = useMemo(() => createPressFeedback(isReducedMotion), [isReducedMotion]);
   return (
     <AnimatedPressable
       role={role}
@@ -30,18 +30,21 @@ export function Touchable({ label, role = 'button', style, disabled, ...props }:
       disabled={disabled}
       onPressIn={feedback.press}
       onPressOut={feedback.release}
-      style={[styles.target, style, disabled ? styles.disabled : feedback.style]}
+      style={[styles.target, style, feedback.style, disabled && styles.disabled]}
       {...props}
     />
   );
 }
 
-function createPressFeedback(pressedScale: number) {
+/** Shrinks the control, or dims it with reduced motion. */
+function createPressFeedback(isReducedMotion: boolean) {
   const progress = new Animated.Value(0);
   const interpolateTo = (pressedValue: number) =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
   return {
-    style: { opacity: interpolateTo(0.8), transform: [{ scale: interpolateTo(pressedScale) }] },
+    style: isReducedMotion
+      ? { opacity: interpolateTo(0.7) }
+      : { transform: [{ scale: interpolateTo(motion.pressScale) }] },
     press: () =>
       Animated.timing(progress, {
         toValue: 1,
