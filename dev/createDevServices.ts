@@ -34,12 +34,12 @@ function combineDevices(fakes: Fakes): Device {
   };
 }
 
-/** expo-localization reports no clock format in a browser, so the preview takes it from the locale. */
+/** A browser has no clock setting, so the preview uses 12 hours for a US locale and 24 otherwise. */
 function getBrowserSettings(): DeviceSettings {
-  const locale = new Intl.Locale(navigator.language).maximize();
+  const regionCode = navigator.language.match(/-([A-Z]{2})/)?.[1] ?? null;
   return {
     languageTags: [...navigator.languages],
-    regionCode: locale.region ?? null,
-    uses24HourClock: !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12,
+    regionCode,
+    uses24HourClock: regionCode !== 'US',
   };
 }

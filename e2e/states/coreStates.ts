@@ -94,6 +94,26 @@ export const CORE_STATES: ScreenState[] = [
       await page.getByTestId('start-contraction').click();
     },
   },
+  { name: 'home-storage-limit', scenario: '5000-contractions' },
+  {
+    name: 'error-screen',
+    scenario: 'early',
+    path: '/settings',
+    async prepare(page, t) {
+      await page.evaluate(() =>
+        Object.defineProperty(alboraFakes.weatherSource, 'isConfigured', {
+          get() {
+            throw new Error('Simulated render failure');
+          },
+          configurable: true,
+        }),
+      );
+      await pressButton(page, t('privacy.title'));
+      await page.evaluate(() =>
+        Object.defineProperty(alboraFakes.weatherSource, 'isConfigured', { value: true }),
+      );
+    },
+  },
   { name: 'estimate', scenario: 'active', path: '/estimate' },
   { name: 'estimate-none', scenario: 'empty', path: '/estimate' },
   { name: 'estimate-preterm', scenario: 'preterm', path: '/estimate' },

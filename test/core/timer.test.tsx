@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { createFakes, type Fakes } from '../../dev/createFakes';
 import { addSeries, createOnboardedData } from '../../dev/scenarios/builders';
+import { SCENARIOS } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
 import { getRow } from '../history/historyQueries';
 import { readStoredData } from '../readStoredData';
@@ -154,4 +155,12 @@ test('after 2 h without a contraction, "They stopped" cancels the labour', async
     labours: [{ status: 'cancelled' }],
     pastBirths: [],
   });
+});
+
+test('at 5,000 stored contractions a notice asks to delete an old labour, and Start still works', async () => {
+  const fakes = createFakes();
+  await renderApp({ fakes, data: SCENARIOS['5000-contractions']!(NOW, fakes) });
+  expect(screen.getByText(/Delete an old labour/)).toBeOnTheScreen();
+  await press('Start contraction');
+  expect(await readContractions(fakes)).toHaveLength(5001);
 });
