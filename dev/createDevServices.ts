@@ -36,7 +36,7 @@ function combineDevices(fakes: Fakes): Device {
 
 /** A browser has no clock setting, so the preview uses 12 hours for a US locale and 24 otherwise. */
 function getBrowserSettings(): DeviceSettings {
-  const regionCode = navigator.language.match(/-([A-Z]{2})/)?.[1] ?? null;
+  const regionCode = navigator.language.match(/-([A-Z]{2})\b/)?.[1] ?? null;
   return {
     languageTags: [...navigator.languages],
     regionCode,

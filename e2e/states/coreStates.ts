@@ -94,7 +94,7 @@ export const CORE_STATES: ScreenState[] = [
       await page.getByTestId('start-contraction').click();
     },
   },
-  { name: 'home-storage-limit', scenario: '5000-contractions' },
+  { name: 'home-storage-limit', scenario: 'contraction-limit' },
   {
     name: 'error-screen',
     scenario: 'early',

@@ -159,7 +159,7 @@ test('after 2 h without a contraction, "They stopped" cancels the labour', async
 
 test('at 5,000 stored contractions a notice asks to delete an old labour, and Start still works', async () => {
   const fakes = createFakes();
-  await renderApp({ fakes, data: SCENARIOS['5000-contractions']!(NOW, fakes) });
+  await renderApp({ fakes, data: SCENARIOS['contraction-limit']!(NOW, fakes) });
   expect(screen.getByText(/Delete an old labour/)).toBeOnTheScreen();
   await press('Start contraction');
   expect(await readContractions(fakes)).toHaveLength(5001);
