@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { PressableCard } from '@/components/ui/Card';
+import { ClockText } from '@/components/ui/ClockText';
 import { Text } from '@/components/ui/Text';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import type { Localizer } from '@/i18n/localizer';
@@ -39,9 +40,7 @@ export function DepartureCard() {
       <Text variant="overline" color={tint}>
         {overline}
       </Text>
-      <Text variant="subheading" color={tint}>
-        {headline}
-      </Text>
+      <ClockText variant="subheading" color={tint} text={headline} />
       {lines.map(({ text, color = colors.textSecondary, numberOfLines }, index) => (
         <Text key={index} variant="caption" color={color} numberOfLines={numberOfLines}>
           {text}

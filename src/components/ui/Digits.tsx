@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 /** Cell widths in em. The bundled fonts have no tabular figures. */
 const DIGIT_WIDTH = 0.62;
-const COLON_WIDTH = 0.28;
+const COLON_WIDTH = 0.32;
 
 export interface DigitsProps {
   text: string;

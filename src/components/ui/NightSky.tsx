@@ -7,12 +7,15 @@ import { colors, GLOW_OPACITY } from '@/theme/tokens';
 const SKY_WIDTH = 390;
 const STAR_FIELD_HEIGHT = 330;
 
+/** Bright stars stay above the content, where one could be read as a decimal point. */
+const BRIGHT_STAR_HEIGHT = 64;
+
 /** Stars as zero-length strokes, scattered by two irrational steps and denser towards the top. */
-function getStarPath(firstIndex: number, count: number): string {
+function getStarPath(firstIndex: number, count: number, height: number): string {
   return Array.from({ length: count }, (_, offset) => {
     const index = firstIndex + offset;
     const x = ((index * index * 0.7549) % 1) * SKY_WIDTH;
-    const y = ((index * 0.5698) % 1) ** 1.5 * STAR_FIELD_HEIGHT;
+    const y = ((index * 0.5698) % 1) ** 1.5 * height;
     return `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`;
   }).join('');
 }
@@ -31,14 +34,14 @@ const StarField = memo(function StarField() {
         preserveAspectRatio="xMidYMin slice"
       >
         <Path
-          d={getStarPath(1, 44)}
+          d={getStarPath(1, 44, STAR_FIELD_HEIGHT)}
           stroke={colors.text}
-          strokeOpacity={0.3}
+          strokeOpacity={0.22}
           strokeWidth={1.3}
           strokeLinecap="round"
         />
         <Path
-          d={getStarPath(45, 12)}
+          d={getStarPath(45, 12, BRIGHT_STAR_HEIGHT)}
           stroke={colors.text}
           strokeOpacity={0.5}
           strokeWidth={1.9}
