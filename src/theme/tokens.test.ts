@@ -48,3 +48,8 @@ test('no text style is smaller than 13 pt', () => {
     Math.min(...Object.values(textVariants).map(({ fontSize }) => fontSize)),
   ).toBeGreaterThanOrEqual(13);
 });
+
+test('the border of a field has 3:1 contrast on every surface', () => {
+  const contrasts = SURFACES.map((surface) => getContrast(colors.fieldBorder, colors[surface]));
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
+});

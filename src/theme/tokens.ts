@@ -6,6 +6,7 @@ export const colors = {
   raised: '#16223A',
   border: '#26334D',
   track: '#2A3650',
+  fieldBorder: '#62708A',
   text: '#FFFFFF',
   textSecondary: '#C9D1D9',
   textMuted: '#97A3B6',

@@ -5,17 +5,15 @@ import { BreatheAlongAction } from '@/components/breathing/BreatheAlongAction';
 import { QuickAction } from '@/components/ui/QuickAction';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useIsStacked } from '@/hooks/useTextScale';
 import { backdateStart } from '@/store/homeActions';
 
 /** Home's quick actions: those for a running contraction, or those for the time between. */
 export const ActionRow = memo(function ActionRow({ isRunning }: { isRunning: boolean }) {
   const runtime = useRuntime();
   const { t } = useLocalizer();
-  const style = [styles.row, useIsStacked() && styles.wrap];
   if (isRunning) {
     return (
-      <View style={style}>
+      <View style={styles.row}>
         <BreatheAlongAction />
         <QuickAction
           icon="play-back-outline"
@@ -26,7 +24,7 @@ export const ActionRow = memo(function ActionRow({ isRunning }: { isRunning: boo
     );
   }
   return (
-    <View style={style}>
+    <View style={styles.row}>
       <QuickAction
         icon="mic-outline"
         label={t('handsFree.title')}
@@ -47,6 +45,5 @@ export const ActionRow = memo(function ActionRow({ isRunning }: { isRunning: boo
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-evenly' },
-  wrap: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

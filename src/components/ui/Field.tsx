@@ -53,7 +53,7 @@ export const fieldStyles = StyleSheet.create({
     minHeight: sizes.button,
     borderRadius: radii.md,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.early },
