@@ -6,6 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 4173);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
