@@ -101,17 +101,14 @@ export const CORE_STATES: ScreenState[] = [
     path: '/settings',
     async prepare(page, t) {
       await page.evaluate(() =>
-        Object.defineProperty(alboraFakes.weatherSource, 'isConfigured', {
+        Object.defineProperty(alboraFakes.hospitalSearch, 'isConfigured', {
           get() {
             throw new Error('Simulated render failure');
           },
-          configurable: true,
         }),
       );
       await pressButton(page, t('privacy.title'));
-      await page.evaluate(() =>
-        Object.defineProperty(alboraFakes.weatherSource, 'isConfigured', { value: true }),
-      );
+      await page.getByText(t('common.error.title')).waitFor();
     },
   },
   { name: 'estimate', scenario: 'active', path: '/estimate' },
