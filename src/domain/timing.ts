@@ -26,6 +26,12 @@ export type CommandOutcome =
   /** A duplicate, or a late start inside a recorded contraction. */
   | { type: 'ignored' };
 
+/** The contraction whose intensity can be asked for after `outcome`: one that the user stopped. */
+export function getRatableContraction(outcome: CommandOutcome): CompletedContraction | null {
+  const isRatable = outcome.type === 'stopped' && !outcome.contraction.isDurationUnreliable;
+  return isRatable ? outcome.contraction : null;
+}
+
 interface TimingResult {
   data: AppData;
   outcome: CommandOutcome;

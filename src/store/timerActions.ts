@@ -1,6 +1,7 @@
 import { applyCommand, type CommandResult } from '@/domain/applyCommand';
 import { restoreContraction } from '@/domain/editing';
 import type { Command, Source } from '@/domain/model';
+import { getRatableContraction } from '@/domain/timing';
 import { createId } from './createId';
 import { requestNotificationPermission, sendAlerts } from './notificationActions';
 import type { Runtime } from './runtime';
@@ -21,11 +22,10 @@ export function submitCommand(
   const command: Command = { id: createId(issuedAt), type, source, issuedAt };
   const result = applyCommand(state.data, command);
   const { outcome } = result;
-  const isRatable = outcome.type === 'stopped' && !outcome.contraction.isDurationUnreliable;
   updateData(
     runtime,
     (data) => (data === state.data ? result.data : applyCommand(data, command).data),
-    { ratingContractionId: isRatable ? outcome.contraction.id : null },
+    { ratingContractionId: getRatableContraction(outcome)?.id ?? null },
   );
   if (outcome.type === 'discarded') {
     showUndoToast(runtime, selectTranslator(state)('timer.discarded'), (data) =>

@@ -7,10 +7,10 @@ import { Notice } from '@/components/ui/Notice';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSurfaceStatus } from '@/hooks/useSurfaceStatus';
 import { requestNotificationPermission } from '@/store/notificationActions';
 import { openExactAlarmSettings, openAppSettings } from '@/store/systemSettingsActions';
 import { colors } from '@/theme/tokens';
-import { useSurfaceStatus } from './useSurfaceStatus';
 
 export function SurfaceStatusList() {
   const runtime = useRuntime();

@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppState } from '@/hooks/useAppState';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRuntime } from '@/hooks/useRuntime';
-import { logError } from '@/services/logError';
+import { useSurfaceStatus } from '@/hooks/useSurfaceStatus';
 import { requestNotificationPermission } from '@/store/notificationActions';
 import { openExactAlarmSettings, openAppSettings } from '@/store/systemSettingsActions';
 import { colors } from '@/theme/tokens';
@@ -36,7 +35,8 @@ export function NotificationPrompt() {
 function ExactAlarmPrompt() {
   const { t } = useLocalizer();
   const runtime = useRuntime();
-  if (useCanScheduleExactAlarms()) return null;
+  const { status } = useSurfaceStatus();
+  if (status === 'loading' || status === 'failed' || status.canScheduleExactAlarms) return null;
   return (
     <Notice
       icon="alarm-outline"
@@ -51,19 +51,4 @@ function ExactAlarmPrompt() {
       />
     </Notice>
   );
-}
-
-/** Read again on each return from the system settings. */
-function useCanScheduleExactAlarms(): boolean {
-  const { nativeBridge } = useRuntime().services;
-  const isForeground = useAppState((state) => state.isForeground);
-  const [canSchedule, setCanSchedule] = useState(true);
-  useEffect(() => {
-    if (!isForeground) return;
-    nativeBridge
-      .getSurfaceStatus()
-      .then((status) => setCanSchedule(status.canScheduleExactAlarms))
-      .catch((error) => logError('Surface status read', error));
-  }, [nativeBridge, isForeground]);
-  return canSchedule;
 }

@@ -1,7 +1,7 @@
 import type { QueuedCommand } from '@/background/contract';
 import { applyQueuedCommands } from '@/domain/queuedCommands';
 import { MINUTE_MS } from '@/domain/time';
-import type { CommandOutcome } from '@/domain/timing';
+import { getRatableContraction, type CommandOutcome } from '@/domain/timing';
 import { sendAlerts } from '../notificationActions';
 import type { Runtime } from '../runtime';
 import { updateData } from '../updateData';
@@ -32,7 +32,6 @@ export function deferCommands(runtime: Runtime, commands: readonly QueuedCommand
 }
 
 function getRatableId(outcome: CommandOutcome, now: number): string | null {
-  if (outcome.type !== 'stopped') return null;
-  const { id, endAt, isDurationUnreliable } = outcome.contraction;
-  return !isDurationUnreliable && now - endAt <= RATING_WINDOW_MS ? id : null;
+  const contraction = getRatableContraction(outcome);
+  return contraction && now - contraction.endAt <= RATING_WINDOW_MS ? contraction.id : null;
 }

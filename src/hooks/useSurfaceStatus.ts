@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import type { SurfaceStatus } from '@/background/contract';
-import { useAppState } from '@/hooks/useAppState';
-import { useRuntime } from '@/hooks/useRuntime';
 import { logError } from '@/services/logError';
+import { useAppState } from './useAppState';
+import { useRuntime } from './useRuntime';
 
 /** Reads the status again on each foreground entry, since it changes in the system settings. */
 export function useSurfaceStatus() {
