@@ -3,14 +3,11 @@ import type { AppData } from '@/domain/appData';
 import type { Source } from '@/domain/model';
 import { SECOND_MS } from '@/domain/time';
 import { ALERT_ID_PREFIX } from '@/presenters/notificationTypes';
-import { createRuntime, type Runtime } from '@/store/runtime';
-import { startRuntime } from '@/store/startRuntime';
 import { createFakes, type Fakes } from '../../dev/createFakes';
 import { createOnboardedData } from '../../dev/scenarios/builders';
 import { replaceStoredData } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
-
-export type AppProcess = Runtime & { kill(): void };
+import { startApp, type RunningApp } from '../launchRuntime';
 
 /** A phone at `NOW` on which the app has run once with `data` and is now closed. */
 export async function createPhone(data: AppData = createOnboardedData()): Promise<Fakes> {
@@ -21,12 +18,7 @@ export async function createPhone(data: AppData = createOnboardedData()): Promis
   return fakes;
 }
 
-export function startApp(fakes: Fakes): AppProcess {
-  const runtime = createRuntime({ ...fakes, DateTimePicker: () => null });
-  return { ...runtime, kill: startRuntime(runtime) };
-}
-
-export async function launchApp(fakes: Fakes): Promise<AppProcess> {
+export async function launchApp(fakes: Fakes): Promise<RunningApp> {
   const app = startApp(fakes);
   await runPendingTasks();
   return app;

@@ -7,6 +7,7 @@ import { submitCommand } from '@/store/timerActions';
 import { updateData } from '@/store/updateData';
 import { addSeries, createOnboardedData } from '../../dev/scenarios/builders';
 import { NOW } from '../constants';
+import { startApp } from '../launchRuntime';
 import { readStoredData } from '../readStoredData';
 import {
   createPhone,
@@ -14,7 +15,6 @@ import {
   runPendingTasks,
   sendContraction,
   setElapsedSec,
-  startApp,
 } from './appProcess';
 
 const START = { type: 'start', source: 'watch' } as const;

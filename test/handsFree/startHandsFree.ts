@@ -1,12 +1,11 @@
 import type { AppData } from '@/domain/appData';
 import type { Unsubscribe } from '@/services/types';
 import { setHandsFreeEnabled } from '@/store/handsFree/actions';
-import { createRuntime } from '@/store/runtime';
-import { startRuntime } from '@/store/startRuntime';
 import { createFakes } from '../../dev/createFakes';
 import { createOnboardedData } from '../../dev/scenarios/builders';
 import { replaceStoredData } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
+import { startApp } from '../launchRuntime';
 
 let stopRuntime: Unsubscribe | undefined;
 afterEach(() => stopRuntime?.());
@@ -25,8 +24,8 @@ export async function startHandsFree(
   const recognizer = fakes.speechRecognizer;
   recognizer.status = status;
   await replaceStoredData(fakes.storage, data);
-  const runtime = createRuntime({ ...fakes, DateTimePicker: () => null });
-  stopRuntime = startRuntime(runtime);
+  const runtime = startApp(fakes);
+  stopRuntime = runtime.kill;
   await advanceTimers();
   setHandsFreeEnabled(runtime, true);
   await advanceTimers();

@@ -2,8 +2,6 @@ import type { AppData } from '@/domain/appData';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { REQUEST_TIMEOUT_MS } from '@/services/withTimeout';
 import { deleteAllData } from '@/store/deleteAllData';
-import { createRuntime, type Runtime } from '@/store/runtime';
-import { startRuntime } from '@/store/startRuntime';
 import { recordArrival, saveHospital, withdrawArrival } from '@/store/travel/travelActions';
 import { createFakes, type Fakes } from '../../dev/createFakes';
 import { SEVERE_ALERT_SUMMARY } from '../../dev/fakeWeather';
@@ -11,13 +9,14 @@ import { SAMPLE_HOSPITAL } from '../../dev/scenarios/builders';
 import { createEarlyLabour, createReadyData } from '../../dev/scenarios/labourScenarios';
 import { replaceStoredData } from '../../dev/scenarios/loadScenario';
 import { NOW } from '../constants';
+import { startApp, type RunningApp } from '../launchRuntime';
 import { readStoredData } from '../readStoredData';
 
 const DEFAULT_WEATHER = { weatherBufferMin: 10, isDefaultWeather: true };
 const SEVERE_WEATHER = { weatherBufferMin: 20, alertSummary: SEVERE_ALERT_SUMMARY };
 
 let fakes: Fakes;
-let runtime: Runtime;
+let runtime: RunningApp;
 let stopRuntime: () => void;
 
 const advanceTime = (ms = 10) => jest.advanceTimersByTimeAsync(ms);
@@ -25,8 +24,8 @@ const getPlan = () => runtime.store.getState().summary.departure;
 
 async function launchApp(data: AppData | null = createEarlyLabour(NOW)) {
   if (data) await replaceStoredData(fakes.storage, data);
-  runtime = createRuntime({ ...fakes, DateTimePicker: () => null });
-  stopRuntime = startRuntime(runtime);
+  runtime = startApp(fakes);
+  stopRuntime = runtime.kill;
   await advanceTime();
 }
 
